@@ -1,0 +1,27 @@
+export interface BleEndpoint {
+  transport: 'ble';
+  bleId: string;
+}
+
+export interface WifiEndpoint {
+  transport: 'wifi';
+  protocol: 'ws' | 'http';
+  host: string;
+  port: number;
+  /** WebSocket only. */
+  path: string;
+  tls: boolean;
+  token?: string;
+  /** The user agreed that the token may travel unencrypted outside the local network. */
+  plainTokenAllowed: boolean;
+  /** HTTP only: such a board cannot speak first, so it is asked. */
+  poll?: { command: string; intervalMs: number };
+}
+
+/** All that is needed to reach one board. */
+export type Endpoint = BleEndpoint | WifiEndpoint;
+
+/** The same for every saved device that points at one physical board. */
+export function boardAddress(endpoint: Endpoint): string {
+  return endpoint.transport === 'ble' ? endpoint.bleId : `${endpoint.host}:${endpoint.port}`;
+}

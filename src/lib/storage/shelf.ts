@@ -1,0 +1,81 @@
+import { decode } from './decode';
+import type { KeyValueStorage, StorageProblem, Topic } from './topic';
+
+export const KEY_PREFIX = 'pinhelm.';
+
+/** Reads and writes one topic, one write at a time, and never over a value that it could not read. */
+export class Shelf<Data extends object> {
+  private readonly key: string;
+  private unsaved?: () => Data;
+  private mustSetAside = false;
+  private isFailing = false;
+  private timer?: ReturnType<typeof setTimeout>;
+  private writing: Promise<void> = Promise.resolve();
+
+  constructor(
+    private readonly topic: Topic<Data>,
+    private readonly storage: KeyValueStorage,
+    private readonly report: (problem: StorageProblem) => void,
+  ) {
+    this.key = KEY_PREFIX + topic.name;
+  }
+
+  async load(): Promise<Data> {
+    const { defaults } = this.topic;
+    const { data, problem } = await this.storage.getItem(this.key).then(
+      (stored) => (stored === null ? { data: defaults, problem: undefined } : decode(this.topic, stored)),
+      () => ({ data: defaults, problem: 'readFailed' as const }),
+    );
+    if (problem) {
+      this.mustSetAside = true;
+      this.report(problem);
+    }
+    // A newer or unread value stays in place until the user changes something: a later start may open it.
+    if (problem === 'damaged') this.save(() => data);
+    return data;
+  }
+
+  /** Takes a function, so that a burst of changes is turned into text once. */
+  save(current: () => Data): void {
+    this.unsaved = current;
+    const { saveDelayMs } = this.topic;
+    if (saveDelayMs === undefined) void this.flush();
+    else this.timer ??= setTimeout(() => void this.flush(), saveDelayMs);
+  }
+
+  flush(): Promise<void> {
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    this.writing = this.writing.then(() => this.write());
+    return this.writing;
+  }
+
+  /** Forgets what is unsaved and waits out the write under way, so that nothing can land later. */
+  async abandon(): Promise<void> {
+    this.unsaved = undefined;
+    await this.flush();
+    this.unsaved = undefined;
+  }
+
+  private async write(): Promise<void> {
+    const current = this.unsaved;
+    if (!current) return;
+    this.unsaved = undefined;
+    try {
+      if (this.mustSetAside) await this.setAside();
+      await this.storage.setItem(this.key, JSON.stringify({ version: this.topic.version, data: current() }));
+      this.isFailing = false;
+    } catch {
+      this.unsaved ??= current;
+      // A log that is saved every second would otherwise complain every second.
+      if (!this.isFailing || this.topic.saveDelayMs === undefined) this.report('writeFailed');
+      this.isFailing = true;
+    }
+  }
+
+  private async setAside(): Promise<void> {
+    const stored = await this.storage.getItem(this.key);
+    if (stored !== null) await this.storage.setItem(`${this.key}.aside.${Date.now()}`, stored);
+    this.mustSetAside = false;
+  }
+}

@@ -1,0 +1,35 @@
+import * as v from 'valibot';
+import { packMessage } from '../text/message';
+import { commandSchema } from './command';
+
+const PLACEHOLDER = /\{(\w+)\}/g;
+
+/** Puts numbers into a command such as `V:{v}`, as ASCII integers. Other braces stay, so JSON works. */
+export function fillTemplate(template: string, values: Readonly<Record<string, number>>): string {
+  return template.replace(PLACEHOLDER, (placeholder, name: string) => {
+    const value = values[name.toLowerCase()];
+    return typeof value === 'number' ? String(Math.round(value)) : placeholder;
+  });
+}
+
+function placeholdersIn(template: string): string[] {
+  return Array.from(template.matchAll(PLACEHOLDER), ([, name = '']) => name.toLowerCase());
+}
+
+/** A command that uses at least one of these placeholders, and no other. */
+export function templateSchema(names: readonly string[]) {
+  const allowed = names.map((name) => `{${name}}`).join(' ');
+  const strangerIn = (template: string) => placeholdersIn(template).find((name) => !names.includes(name));
+  return v.pipe(
+    commandSchema,
+    v.check(
+      (template) => strangerIn(template) === undefined,
+      ({ input }) =>
+        packMessage('validation.unknownPlaceholder', { placeholder: `{${strangerIn(input)}}`, allowed }),
+    ),
+    v.check(
+      (template) => placeholdersIn(template).length > 0,
+      packMessage('validation.missingPlaceholder', { allowed }),
+    ),
+  );
+}
