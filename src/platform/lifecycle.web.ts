@@ -1,0 +1,15 @@
+import type { Lifecycle } from '@/lib/services';
+
+export const lifecycle: Lifecycle = {
+  onActiveChange(listener) {
+    const listening = new AbortController();
+    const { signal } = listening;
+    document.addEventListener('visibilitychange', () => listener(document.visibilityState === 'visible'), {
+      signal,
+    });
+    window.addEventListener('focus', () => listener(true), { signal });
+    window.addEventListener('blur', () => listener(false), { signal });
+    window.addEventListener('pagehide', () => listener(false), { signal });
+    return () => listening.abort();
+  },
+};

@@ -1,0 +1,64 @@
+import { Link } from '@/lib/link/link';
+import { routeTo } from '@/lib/link/routes';
+import type { Services } from '@/lib/services';
+import { LINE_ENDINGS } from '@/lib/wire/command';
+import { openBindings } from './bindings';
+import { createConnection } from './connection';
+import type { StoreContext } from './context';
+import { openDevices } from './devices';
+import { announceLinkTrouble } from './linkNotices';
+import { createNotices } from './notices';
+import { createScan } from './scan';
+import { openSettings } from './settings';
+import { openTerminal } from './terminal';
+import { Vault } from './vault';
+
+const TOPIC_STORES = {
+  bindings: openBindings,
+  devices: openDevices,
+  scan: createScan,
+  terminal: openTerminal,
+};
+
+type TopicStores = { [Name in keyof typeof TOPIC_STORES]: Awaited<ReturnType<(typeof TOPIC_STORES)[Name]>> };
+
+async function openTopicStores(context: StoreContext): Promise<TopicStores> {
+  const opening = Object.entries(TOPIC_STORES).map(async ([name, open]) => [name, await open(context)]);
+  return Object.fromEntries(await Promise.all(opening)) as TopicStores;
+}
+
+/** Opens everything that the user has stored, and connects to the default device. */
+export async function openApp(services: Services) {
+  const notices = createNotices();
+  const vault = new Vault(services.storage, (problem) =>
+    notices.show({ tone: 'danger', key: `storage.${problem}` }),
+  );
+  const settings = await openSettings(vault);
+  const link = new Link({
+    routeTo: (endpoint) => routeTo(endpoint, services),
+    lineEnding: () => LINE_ENDINGS[settings.getState().lineEnding],
+  });
+  const context: StoreContext = { services, vault, link, notices, settings };
+  const stores = await openTopicStores(context);
+  const connection = createConnection(context, stores.devices);
+  announceLinkTrouble(context);
+  services.lifecycle.onActiveChange((isActive) => {
+    link.setActive(isActive);
+    if (!isActive) void vault.flush();
+  });
+
+  const defaultDevice = stores.devices.getState().items.find((device) => device.isDefault);
+  if (defaultDevice) void connection.connect(defaultDevice);
+
+  return {
+    ...context,
+    ...stores,
+    connection,
+    async deleteAllData(): Promise<void> {
+      await connection.disconnect();
+      await Promise.all([vault.wipe(), stores.devices.tokens.removeAll()]);
+    },
+  };
+}
+
+export type App = Awaited<ReturnType<typeof openApp>>;

@@ -1,0 +1,60 @@
+import { createStore } from 'zustand/vanilla';
+import { endpointOf, type Device } from '@/lib/devices/device';
+import type { ConnectionStatus } from '@/lib/link/connectionState';
+import type { StoreContext } from './context';
+import type { DeviceStore } from './devices';
+
+interface ConnectionState {
+  status: ConnectionStatus;
+  /** The device in use, which need not be saved. */
+  device?: Device;
+  rssi?: number;
+}
+
+export function createConnection({ link }: StoreContext, devices: DeviceStore) {
+  const store = createStore<ConnectionState>(() => ({ status: link.status }));
+  let request = 0;
+
+  link.events.on('status', (status) => store.setState({ status, rssi: undefined }));
+  link.events.on('rssi', (rssi) => store.setState({ rssi }));
+
+  async function connect(device: Device): Promise<boolean> {
+    const mine = ++request;
+    const needsToken = device.transport === 'wifi' && device.hasToken;
+    // Without its token the board refuses us, which is the message that the user needs.
+    const token = needsToken ? await devices.tokens.get(device.id).catch(() => undefined) : undefined;
+    if (mine !== request) return false;
+    store.setState({ device });
+    return link.connect(endpointOf(device, token));
+  }
+
+  function disconnect(): Promise<void> {
+    request += 1;
+    store.setState({ device: undefined });
+    return link.disconnect();
+  }
+
+  // The device in use follows its saved record: deleting it disconnects, and a new address reconnects.
+  devices.subscribe(({ items }, before) => {
+    const { device, status } = store.getState();
+    const was = before.items.find(({ id }) => id === device?.id);
+    const now = items.find(({ id }) => id === device?.id);
+    if (now === was) return;
+    if (!now) void disconnect();
+    else if (status.state === 'failed') store.setState({ device: now });
+    else void connect(now);
+  });
+
+  function retry(): void {
+    const { device } = store.getState();
+    if (device) void connect(device);
+  }
+
+  function allowPlainToken(): void {
+    const { device } = store.getState();
+    if (device) devices.update(device.id, { plainTokenAllowed: true });
+    retry();
+  }
+
+  return Object.assign(store, { connect, disconnect, retry, allowPlainToken });
+}

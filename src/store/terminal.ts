@@ -1,0 +1,52 @@
+import * as v from 'valibot';
+import { createBatch } from '@/lib/batch';
+import type { StoreContext } from './context';
+
+export const MAX_TERMINAL_LINES = 500;
+/** Keeps a log full of escaped control bytes under Android's 2 MB limit for one stored value. */
+const MAX_LOGGED_LENGTH = 512;
+const SHOW_INTERVAL_MS = 80;
+
+const lineSchema = v.object({
+  id: v.number(),
+  dir: v.picklist(['tx', 'rx']),
+  text: v.string(),
+  at: v.number(),
+});
+
+export type TerminalLine = v.InferOutput<typeof lineSchema>;
+
+export async function openTerminal({ vault, link }: StoreContext) {
+  const store = await vault.open(
+    {
+      name: 'terminal',
+      version: 1,
+      schema: v.object({ lines: v.array(lineSchema) }),
+      defaults: { lines: [] },
+      saveDelayMs: 2000,
+    },
+    { lastSent: '' },
+  );
+  let lastId = store.getState().lines.at(-1)?.id ?? 0;
+
+  const batch = createBatch<TerminalLine>(SHOW_INTERVAL_MS, (added) =>
+    store.setState(({ lines, lastSent }) => ({
+      lines: [...lines, ...added].slice(-MAX_TERMINAL_LINES),
+      lastSent: added.filter(({ dir }) => dir === 'tx').at(-1)?.text ?? lastSent,
+    })),
+  );
+  const log = (dir: TerminalLine['dir']) => (line: string) => {
+    const text = line.length > MAX_LOGGED_LENGTH ? `${line.slice(0, MAX_LOGGED_LENGTH)}…` : line;
+    batch.add({ id: ++lastId, dir, text, at: Date.now() });
+  };
+  link.events.on('sent', log('tx'));
+  link.events.on('received', log('rx'));
+  vault.gatherFrom(batch);
+
+  return Object.assign(store, {
+    clear(): void {
+      batch.flush();
+      store.setState({ lines: [] });
+    },
+  });
+}
