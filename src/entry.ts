@@ -1,0 +1,4 @@
+import { startApp } from './start';
+import { platformServices } from './platform/services';
+
+startApp(platformServices);
