@@ -2,22 +2,46 @@ import { Link } from '@/lib/link/link';
 import { routeTo } from '@/lib/link/routes';
 import type { Services } from '@/lib/services';
 import { LINE_ENDINGS } from '@/lib/wire/command';
+import { openArm } from './arm';
 import { openBindings } from './bindings';
+import { openCar } from './car';
 import { createConnection } from './connection';
 import type { StoreContext } from './context';
 import { openDevices } from './devices';
+import { openDiagnostics } from './diagnostics';
+import { openGamepad } from './gamepad';
+import { openLearn } from './learn';
+import { openLights } from './lights';
 import { announceLinkTrouble } from './linkNotices';
+import { openMotor } from './motor';
 import { createNotices } from './notices';
+import { openPanels } from './panels';
+import { openReadings } from './readings';
 import { createScan } from './scan';
+import { openSequences } from './sequences';
 import { openSettings } from './settings';
+import { openSwitches } from './switches';
 import { openTerminal } from './terminal';
 import { Vault } from './vault';
+import { openVoice } from './voice';
 
 const TOPIC_STORES = {
+  arm: openArm,
   bindings: openBindings,
+  car: openCar,
   devices: openDevices,
+  diagnostics: openDiagnostics,
+  gamepad: openGamepad,
+  learn: openLearn,
+  lights: openLights,
+  motor: openMotor,
+  panels: openPanels,
+  readings: openReadings,
   scan: createScan,
+  sequences: openSequences,
+  switches: openSwitches,
   terminal: openTerminal,
+  voice: openVoice,
 };
 
 type TopicStores = { [Name in keyof typeof TOPIC_STORES]: Awaited<ReturnType<(typeof TOPIC_STORES)[Name]>> };
