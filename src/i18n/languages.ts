@@ -2,23 +2,23 @@ export interface Language {
   /** Its own name for itself. */
   name: string;
   direction: 'ltr' | 'rtl';
-  /** The locale for speech and formats when the phone names none for this language. */
-  locale: string;
+  /** Regions that speech recognisers know for it. The first serves when the phone names none of them. */
+  speechRegions: readonly [string, ...string[]];
 }
 
 export const LANGUAGES = {
-  en: { name: 'English', direction: 'ltr', locale: 'en-US' },
-  de: { name: 'Deutsch', direction: 'ltr', locale: 'de-DE' },
-  es: { name: 'Español', direction: 'ltr', locale: 'es-ES' },
-  fr: { name: 'Français', direction: 'ltr', locale: 'fr-FR' },
-  it: { name: 'Italiano', direction: 'ltr', locale: 'it-IT' },
-  pt: { name: 'Português', direction: 'ltr', locale: 'pt-BR' },
-  tr: { name: 'Türkçe', direction: 'ltr', locale: 'tr-TR' },
-  ru: { name: 'Русский', direction: 'ltr', locale: 'ru-RU' },
-  ar: { name: 'العربية', direction: 'rtl', locale: 'ar-SA' },
-  ja: { name: '日本語', direction: 'ltr', locale: 'ja-JP' },
-  ko: { name: '한국어', direction: 'ltr', locale: 'ko-KR' },
-  zh: { name: '简体中文', direction: 'ltr', locale: 'zh-CN' },
+  en: { name: 'English', direction: 'ltr', speechRegions: ['US', 'GB', 'AU', 'CA', 'IN', 'IE', 'NZ', 'ZA'] },
+  de: { name: 'Deutsch', direction: 'ltr', speechRegions: ['DE', 'AT', 'CH'] },
+  es: { name: 'Español', direction: 'ltr', speechRegions: ['ES', 'MX', 'US', 'CL', 'CO'] },
+  fr: { name: 'Français', direction: 'ltr', speechRegions: ['FR', 'CA', 'BE', 'CH'] },
+  it: { name: 'Italiano', direction: 'ltr', speechRegions: ['IT', 'CH'] },
+  pt: { name: 'Português', direction: 'ltr', speechRegions: ['BR', 'PT'] },
+  tr: { name: 'Türkçe', direction: 'ltr', speechRegions: ['TR'] },
+  ru: { name: 'Русский', direction: 'ltr', speechRegions: ['RU'] },
+  ar: { name: 'العربية', direction: 'rtl', speechRegions: ['SA'] },
+  ja: { name: '日本語', direction: 'ltr', speechRegions: ['JP'] },
+  ko: { name: '한국어', direction: 'ltr', speechRegions: ['KR'] },
+  zh: { name: '简体中文', direction: 'ltr', speechRegions: ['CN', 'TW', 'HK'] },
 } as const satisfies Record<string, Language>;
 
 export type LanguageCode = keyof typeof LANGUAGES;
@@ -28,6 +28,13 @@ function isSupported(code: string): code is LanguageCode {
 }
 
 /** The chosen language, or else the first one in the phone's list that Pinhelm speaks. */
-export function chooseLanguage(setting: string, phoneLocales: readonly string[]): LanguageCode {
-  return [setting, ...phoneLocales.map((tag) => tag.split('-')[0] ?? '')].find(isSupported) ?? 'en';
+export function chooseLanguage(setting: string, phoneTags: readonly string[]): LanguageCode {
+  return [setting, ...phoneTags.map((tag) => tag.split('-')[0] ?? '')].find(isSupported) ?? 'en';
+}
+
+/** Phones report tags such as `en-DE` and `zh-Hans-CN`, which no recogniser accepts as they are. */
+export function chooseSpeechLocale(language: LanguageCode, phoneTags: readonly string[]): string {
+  const regions: Language['speechRegions'] = LANGUAGES[language].speechRegions;
+  const subtags = phoneTags.map((tag) => tag.split('-')).filter(([code]) => code === language);
+  return `${language}-${subtags.flat().find((subtag) => regions.includes(subtag)) ?? regions[0]}`;
 }

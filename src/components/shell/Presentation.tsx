@@ -2,10 +2,11 @@ import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { Direction } from '@/components/ui/Direction';
 import { LocaleContext } from '@/hooks/useLocale';
 import { SchemeContext } from '@/hooks/useTheme';
+import { loadCatalogue } from '@/i18n/catalogue';
 import { createLocale } from '@/i18n/locale';
 import type { Settings } from '@/store/settings';
 import { PALETTES } from '@/theme/theme';
@@ -21,16 +22,13 @@ export function Presentation({
   const phoneScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? phoneScheme : theme;
   const phoneLocales = useLocales();
-  const locale = useMemo(
-    () =>
-      createLocale(
-        language,
-        phoneLocales.map(({ languageTag }) => languageTag),
-      ),
-    [language, phoneLocales],
-  );
+  const locale = useMemo(() => createLocale(language, phoneLocales, loadCatalogue), [language, phoneLocales]);
   const backgroundColor = PALETTES[scheme].page;
   useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
+  useEffect(() => {
+    // A browser picks Japanese or Chinese letter forms, and a screen reader's voice, by this.
+    if (Platform.OS === 'web') document.documentElement.lang = locale.language;
+  }, [locale.language]);
 
   return (
     <SchemeContext value={scheme}>
