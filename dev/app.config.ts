@@ -6,7 +6,7 @@ const config: ExpoConfig = {
   slug: 'pinhelm-dev',
   version,
   platforms: ['web'],
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: '../assets/favicon.png' },
 };
 
 export default config;

@@ -1,11 +1,15 @@
-import { Stack } from 'expo-router';
+import { LocaleProvider, Stack } from 'expo-router';
 import { Toaster } from '@/components/shell/Toaster';
+import { useLocale } from '@/hooks/useLocale';
 import { useColors } from '@/hooks/useTheme';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
 export default function RootLayout() {
   const colors = useColors();
+  const { direction } = useLocale();
   return (
-    <>
+    <LocaleProvider direction={direction}>
       <Stack
         screenOptions={{
           headerShown: false,
@@ -15,6 +19,6 @@ export default function RootLayout() {
         }}
       />
       <Toaster />
-    </>
+    </LocaleProvider>
   );
 }

@@ -1,5 +1,7 @@
+import { View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { useColors } from '@/hooks/useTheme';
+import { space } from '@/theme/theme';
 
 const SPOKE_ANGLES = [0, 45, 90, 135];
 
@@ -24,5 +26,13 @@ export function Logo({ size }: { size: number }) {
       <Rect x={-6.5} y={-6.5} width={13} height={13} rx={2.5} fill={onPrimary} />
       <Rect x={-2.5} y={-2.5} width={5} height={5} rx={0.8} fill={primary} />
     </Svg>
+  );
+}
+
+export function TopBarLogo() {
+  return (
+    <View style={{ marginEnd: space.xs }}>
+      <Logo size={32} />
+    </View>
   );
 }

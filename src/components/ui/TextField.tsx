@@ -1,7 +1,7 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { useLocale } from '@/hooks/useLocale';
-import { themedStyles, useColors } from '@/hooks/useTheme';
+import { SchemeContext, themedStyles, useColors } from '@/hooks/useTheme';
 import { font, radius, size, space } from '@/theme/theme';
 import { Column, Row } from './Stack';
 import { MAX_FONT_SCALE, Text } from './Text';
@@ -54,6 +54,7 @@ export function Input({
       aria-label={label}
       aria-invalid={invalid}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      keyboardAppearance={use(SchemeContext)}
       placeholderTextColor={colors.secondaryText}
       {...KINDS[kind]}
       {...rest}

@@ -1,0 +1,43 @@
+import { expect, expectReceived, test } from './fixtures';
+
+test('Splash shows until the app is ready, and leads to Home', async ({ app, page }) => {
+  let letFontsLoad;
+  const fontsMayLoad = new Promise((resolve) => (letFontsLoad = resolve));
+  await page.route('**/*.ttf', (route) => fontsMayLoad.then(() => route.continue()));
+  const opened = app.open('/');
+  await expect(page.getByTestId('splash')).toBeVisible();
+  letFontsLoad();
+  await opened;
+  await expect(app.button('Car')).toBeVisible();
+});
+
+test('an unknown route gets a page that leads Home', async ({ app, page }) => {
+  await app.open('/no-such-screen');
+  await expect(page.getByText('There is no such screen')).toBeVisible();
+  await app.button('Go to Home').click();
+  await expect(app.button('Car')).toBeVisible();
+});
+
+test('a crashed screen lets go of a held pad, and leads Home', async ({ app, page, board, fingers }) => {
+  await app.openConnected('/', board);
+  await app.button('Car').click();
+  const finger = await fingers.down(app.button('Forward'));
+  await expectReceived(board, ['F']);
+
+  // Icons turn their name into a character while rendering, and a change of theme renders them again.
+  await page.evaluate(() => {
+    const { fromCharCode } = String;
+    String.fromCharCode = (...codes) => {
+      if (codes[0] === 0xe5d8) throw new Error('Broken on purpose');
+      return fromCharCode(...codes);
+    };
+  });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(page.getByText('This screen ran into a problem')).toBeVisible();
+  await expectReceived(board, ['F', 'S']);
+
+  await finger.lift();
+  await app.button('Go to Home').click();
+  await expect(app.button('Gamepad')).toBeVisible();
+  await app.expectState('connected');
+});
