@@ -17,6 +17,7 @@ import { openMotor } from './motor';
 import { createNotices } from './notices';
 import { openPanels } from './panels';
 import { openReadings } from './readings';
+import { createRuns } from './runs';
 import { createScan } from './scan';
 import { openSequences } from './sequences';
 import { openSettings } from './settings';
@@ -26,7 +27,6 @@ import { Vault } from './vault';
 import { openVoice } from './voice';
 
 const TOPIC_STORES = {
-  arm: openArm,
   bindings: openBindings,
   car: openCar,
   devices: openDevices,
@@ -38,7 +38,6 @@ const TOPIC_STORES = {
   panels: openPanels,
   readings: openReadings,
   scan: createScan,
-  sequences: openSequences,
   switches: openSwitches,
   terminal: openTerminal,
   voice: openVoice,
@@ -62,8 +61,13 @@ export async function openApp(services: Services) {
     routeTo: (endpoint) => routeTo(endpoint, services),
     lineEnding: () => LINE_ENDINGS[settings.getState().lineEnding],
   });
-  const context: StoreContext = { services, vault, link, notices, settings };
+  const runs = createRuns(link, notices);
+  const context: StoreContext = { services, vault, link, notices, settings, runs };
   const stores = await openTopicStores(context);
+  const [arm, sequences] = await Promise.all([
+    openArm(context, stores.bindings),
+    openSequences(context, stores.bindings),
+  ]);
   const connection = createConnection(context, stores.devices);
   announceLinkTrouble(context);
   services.lifecycle.onActiveChange((isActive) => {
@@ -77,6 +81,8 @@ export async function openApp(services: Services) {
   return {
     ...context,
     ...stores,
+    arm,
+    sequences,
     connection,
     async deleteAllData(): Promise<void> {
       await connection.disconnect();

@@ -1,6 +1,79 @@
 import * as v from 'valibot';
-import type { StoreContext } from './context';
+import { MAX_STEPS, sequenceSchema, type Sequence, type Step } from '@/lib/run/sequence';
+import { stopLinesOf } from '@/lib/run/stopLines';
+import type { BindingSource, StoreContext } from './context';
+import { listActions } from './listActions';
 
-export function openSequences({ vault }: StoreContext) {
-  return vault.open({ name: 'sequences', version: 1, schema: v.object({}), defaults: {} });
+/** `lastRun` is the sequence as it was when it started: edits apply from the next run. */
+const LIVE: { lastRun?: Sequence } = {};
+
+export async function openSequences(
+  { vault, link, notices, runs: { runner } }: StoreContext,
+  bindings: BindingSource,
+) {
+  const store = await vault.open(
+    {
+      name: 'sequences',
+      version: 1,
+      schema: v.object({ items: v.array(sequenceSchema) }),
+      defaults: { items: [] },
+    },
+    LIVE,
+  );
+  const { put, update, remove } = listActions<Sequence>(
+    () => store.getState().items,
+    (items) => store.setState({ items }),
+  );
+  const stepsIn = (id: string) => store.getState().items.find((item) => item.id === id)?.steps ?? [];
+  const stepActions = (id: string) =>
+    listActions<Step>(
+      () => stepsIn(id),
+      (steps) => update(id, { steps }),
+    );
+  const offerUndo = (name: string, undo: () => void) =>
+    notices.show({ tone: 'info', key: 'common.deleted', params: { name }, undo });
+
+  /** Says so when there is none. */
+  function checkRoom(id: string): boolean {
+    const hasRoom = stepsIn(id).length < MAX_STEPS;
+    if (!hasRoom) notices.show({ tone: 'danger', key: 'autoRun.full', params: { max: MAX_STEPS } });
+    return hasRoom;
+  }
+
+  return Object.assign(store, {
+    put,
+    checkRoom,
+
+    delete({ id, name }: Sequence): void {
+      if (store.getState().lastRun?.id === id) runner.stop('autoRun');
+      offerUndo(name, remove(id));
+    },
+
+    /** Adds or replaces a step, and puts it at `index`. */
+    placeStep(id: string, step: Step, index: number): void {
+      const others = stepsIn(id).filter((other) => other.id !== step.id);
+      const isNew = others.length === stepsIn(id).length;
+      if (isNew && !checkRoom(id)) return;
+      update(id, { steps: [...others.slice(0, index), step, ...others.slice(index)] });
+    },
+
+    reorderSteps: (id: string, stepIds: readonly string[]) => stepActions(id).reorder(stepIds),
+
+    deleteStep(id: string, step: Step): void {
+      const putBack = stepActions(id).remove(step.id);
+      offerUndo(step.command, () => checkRoom(id) && putBack());
+    },
+
+    run(sequence: Sequence): void {
+      const steps = sequence.steps.map((step) => ({ ...step, send: () => link.command(step.command) }));
+      runner.start({
+        source: 'autoRun',
+        name: sequence.name,
+        rounds: sequence.repeat,
+        stopLines: stopLinesOf(sequence, bindings.getState().overrides),
+        steps: () => steps,
+      });
+      store.setState({ lastRun: sequence });
+    },
+  });
 }

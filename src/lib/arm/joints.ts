@@ -1,0 +1,46 @@
+import * as v from 'valibot';
+import { clamp } from '../numbers';
+import { integerSchema, MAX_NAME_LENGTH, rangeSchema, textSchema } from '../text/fields';
+import { ANGLE_RANGE, type BoundPart } from '../wire/bindings';
+
+/** In the order of their angles in a pose and on the wire. */
+export const JOINTS = ['base', 'shoulder', 'elbow', 'wrist', 'roll', 'gripper'] as const;
+
+export const anglesSchema = v.pipe(v.array(integerSchema(ANGLE_RANGE)), v.length(JOINTS.length));
+
+export const jointSchema = v.object({
+  /** Empty for the usual name, which follows the language. */
+  name: textSchema(MAX_NAME_LENGTH),
+  limits: rangeSchema(ANGLE_RANGE),
+});
+
+/** A map, so that one damaged joint does not cost the others their limits. */
+export const jointsSchema = v.object(
+  v.entriesFromList(JOINTS, v.optional(jointSchema, { name: '', limits: ANGLE_RANGE })),
+);
+
+export type JointId = (typeof JOINTS)[number];
+export type Joint = v.InferOutput<typeof jointSchema>;
+export type Joints = v.InferOutput<typeof jointsSchema>;
+export type Angles = number[];
+
+const CENTRE = 90;
+export const CENTRED: Angles = JOINTS.map(() => CENTRE);
+export const DEFAULT_JOINTS: Joints = v.parse(jointsSchema, {});
+
+export function limitedAngle(angles: Angles, joints: Joints, id: JointId): number {
+  const { min, max } = joints[id].limits;
+  return clamp(angles[JOINTS.indexOf(id)] ?? CENTRE, min, max);
+}
+
+export function withinLimits(angles: Angles, joints: Joints): Angles {
+  return JOINTS.map((id) => limitedAngle(angles, joints, id));
+}
+
+export function isSamePosition(a: Angles, b: Angles): boolean {
+  return a.every((angle, index) => angle === b[index]);
+}
+
+export function armLine(part: BoundPart, angles: Angles): string {
+  return part.line(Object.fromEntries(angles.map((angle, index) => [`a${index + 1}`, angle])));
+}
