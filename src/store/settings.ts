@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 import type { Vault } from './vault';
 
+export const THEMES = ['system', 'light', 'dark'] as const;
+
 const schema = v.object({
-  theme: v.picklist(['system', 'light', 'dark']),
+  theme: v.picklist(THEMES),
   /** `system`, or a language code. */
   language: v.string(),
   lineEnding: v.picklist(['none', 'lf', 'crlf']),
