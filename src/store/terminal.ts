@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createBatch } from '@/lib/batch';
+import { createBatch, msUntilSaveTurn } from '@/lib/batch';
 import type { StoreContext } from './context';
 
 export const MAX_TERMINAL_LINES = 500;
@@ -23,7 +23,9 @@ export async function openTerminal({ vault, link }: StoreContext) {
       version: 1,
       schema: v.object({ lines: v.array(lineSchema) }),
       defaults: { lines: [] },
-      saveDelayMs: 2000,
+      get saveDelayMs() {
+        return msUntilSaveTurn('terminal');
+      },
     },
     { lastSent: '' },
   );
