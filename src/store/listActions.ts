@@ -18,11 +18,13 @@ export function listActions<Item extends { id: string }>(
       const isNew = indexOf(item.id) < 0;
       write(isNew ? [...read(), item] : read().map((other) => (other.id === item.id ? item : other)));
     },
-    update: (id, changes) => write(read().map((item) => (item.id === id ? { ...item, ...changes } : item))),
+    update(id, changes) {
+      if (indexOf(id) >= 0) write(read().map((item) => (item.id === id ? { ...item, ...changes } : item)));
+    },
     remove(id) {
       const index = indexOf(id);
       const removed = read()[index];
-      write(read().filter((item) => item.id !== id));
+      if (removed) write(read().filter((item) => item.id !== id));
       return () => {
         if (removed && indexOf(id) < 0) write([...read().slice(0, index), removed, ...read().slice(index)]);
       };

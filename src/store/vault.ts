@@ -5,9 +5,8 @@ import type { KeyValueStorage, StorageProblem, Topic } from '@/lib/storage/topic
 
 /** Makes zustand stores whose saved fields outlive the app, and can empty them all. */
 export class Vault {
-  private readonly opened: { shelf: Pick<Shelf<object>, 'flush' | 'abandon'>; reset(): void }[] = [];
+  private readonly opened: { shelf: Omit<Shelf<object>, 'load' | 'save'>; reset(): void }[] = [];
   private readonly batches: Pick<Batch<unknown>, 'flush'>[] = [];
-  private isWiping = false;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -27,7 +26,7 @@ export class Vault {
     const fields = Object.keys(topic.schema.entries) as (keyof Data)[];
     const saved = () => Object.fromEntries(fields.map((field) => [field, store.getState()[field]])) as Data;
     store.subscribe((state, before) => {
-      if (!this.isWiping && fields.some((field) => state[field] !== before[field])) shelf.save(saved);
+      if (fields.some((field) => state[field] !== before[field])) shelf.save(saved);
     });
     this.opened.push({ shelf, reset: () => store.setState(withLive(topic.defaults), true) });
     return store;
@@ -47,17 +46,20 @@ export class Vault {
     return (await this.keys()).length === 0;
   }
 
-  /** Removes every key, values that were set aside included, and returns every store to its defaults. */
-  async wipe(): Promise<void> {
-    this.isWiping = true;
-    try {
-      await Promise.all(this.opened.map(({ shelf }) => shelf.abandon()));
+  /**
+   * Removes every key, values that were set aside included, and returns every store to its defaults. Saves
+   * wait meanwhile: they are dropped if it succeeds, and go ahead if it fails.
+   */
+  wipe(): Promise<void> {
+    const shelves = this.opened.map(({ shelf }) => shelf);
+    const wiping = Promise.all(shelves.map((shelf) => shelf.whenIdle())).then(async () => {
       await this.storage.multiRemove(await this.keys());
       for (const batch of this.batches) batch.flush();
       for (const { reset } of this.opened) reset();
-    } finally {
-      this.isWiping = false;
-    }
+      for (const shelf of shelves) shelf.forget();
+    });
+    for (const shelf of shelves) shelf.waitFor(wiping);
+    return wiping;
   }
 
   private async keys(): Promise<string[]> {

@@ -50,11 +50,21 @@ export class Shelf<Data extends object> {
     return this.writing;
   }
 
-  /** Forgets what is unsaved and waits out the write under way, so that nothing can land later. */
-  async abandon(): Promise<void> {
+  /** Resolves once the writes that are already asked for have ended. */
+  whenIdle(): Promise<void> {
+    return this.writing;
+  }
+
+  /** Holds every later write back until `task` ends, however it ends. */
+  waitFor(task: Promise<void>): void {
+    this.writing = this.writing.then(() => task).catch(() => undefined);
+  }
+
+  /** For when the key has been removed: nothing is left to save or to set aside. */
+  forget(): void {
     this.unsaved = undefined;
-    await this.flush();
-    this.unsaved = undefined;
+    this.mustSetAside = false;
+    this.isFailing = false;
   }
 
   private async write(): Promise<void> {
