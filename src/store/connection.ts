@@ -14,12 +14,15 @@ interface ConnectionState {
 export function createConnection({ link }: StoreContext, devices: DeviceStore) {
   const store = createStore<ConnectionState>(() => ({ status: link.status }));
   let request = 0;
+  /** Runs ahead of the store's device while a token is being read. */
+  let wantedId: string | undefined;
 
   link.events.on('status', (status) => store.setState({ status, rssi: undefined }));
   link.events.on('rssi', (rssi) => store.setState({ rssi }));
 
   async function connect(device: Device): Promise<boolean> {
     const mine = ++request;
+    wantedId = device.id;
     const needsToken = device.transport === 'wifi' && device.hasToken;
     // Without its token the board refuses us, which is the message that the user needs.
     const token = needsToken ? await devices.tokens.get(device.id).catch(() => undefined) : undefined;
@@ -30,15 +33,16 @@ export function createConnection({ link }: StoreContext, devices: DeviceStore) {
 
   function disconnect(): Promise<void> {
     request += 1;
+    wantedId = undefined;
     store.setState({ device: undefined });
     return link.disconnect();
   }
 
   // The device in use follows its saved record: deleting it disconnects, and a new address reconnects.
   devices.subscribe(({ items }, before) => {
-    const { device, status } = store.getState();
-    const was = before.items.find(({ id }) => id === device?.id);
-    const now = items.find(({ id }) => id === device?.id);
+    const { status } = store.getState();
+    const was = before.items.find(({ id }) => id === wantedId);
+    const now = items.find(({ id }) => id === wantedId);
     if (now === was) return;
     if (!now) void disconnect();
     else if (status.state === 'failed') store.setState({ device: now });

@@ -1,5 +1,5 @@
 import type { Emitter } from 'nanoevents';
-import { withDeadline } from './deadline';
+import { bestEffort, withDeadline } from './deadline';
 import type { Endpoint, WifiEndpoint } from './endpoint';
 import { codeOf, type LinkErrorCode, type LinkWarningCode } from './errors';
 import type { LinkEvents } from './events';
@@ -7,12 +7,17 @@ import { Handshake } from './handshake';
 import { Heartbeat } from './heartbeat';
 import { parseLinkLine, PING_LINE, proofLine, type LinkLine } from './linkLines';
 import type { Entry } from './outbox/entry';
-import { Outbox, type OwedRelease } from './outbox/outbox';
+import { Outbox, WRITE_DEADLINE_MS } from './outbox/outbox';
+import { CANCEL_CUT_LINE, type OwedRelease } from './outbox/owedReleases';
 import { PowerWatch, type Probe } from './powerWatch';
 import type { Transport } from './transport';
 
-export const WIFI_CONNECT_LIMIT_MS = 5000;
+const WIFI_CONNECT_LIMIT_MS = 5000;
 const RSSI_INTERVAL_MS = 5000;
+const MAX_HELD_BACK_LINES = 100;
+/** Before a deliberate disconnect: time for whatever is waiting, and then for the releases alone. */
+const LAST_COMMANDS_LIMIT_MS = 500;
+const LAST_RELEASES_LIMIT_MS = WRITE_DEADLINE_MS + 500;
 
 /** How to reach one endpoint. */
 export interface Route {
@@ -84,14 +89,27 @@ export class Channel {
     if (this.failure) return this.options.onDrop(this.failure);
 
     if (probe && !this.heartbeat) {
-      const isMoving = () => this.outbox.isHolding || isLeftTurning();
-      this.powerWatch = new PowerWatch(probe, isMoving, () => this.fail('boardSilent'));
+      this.powerWatch = new PowerWatch(probe, {
+        isMoving: () => this.outbox.isHolding || isLeftTurning(),
+        onAlive: () => this.outbox.owed.heard(),
+        onDead: () => this.fail('boardSilent'),
+      });
       void this.powerWatch.start();
     }
     const poll = transport.kind === 'http' ? this.wifi?.poll : undefined;
     if (poll)
       this.intervals.push(setInterval(() => this.outbox.value('poll', poll.command), poll.intervalMs));
     if (transport.readRssi) this.intervals.push(setInterval(() => void this.readRssi(), RSSI_INTERVAL_MS));
+  }
+
+  /** Lets go of everything held, and waits a bounded time for the outbox to empty. */
+  async finishSending(): Promise<void> {
+    const { outbox } = this;
+    this.intervals.forEach((interval) => clearInterval(interval));
+    outbox.releaseAll();
+    await bestEffort(outbox.whenIdle(), LAST_COMMANDS_LIMIT_MS);
+    outbox.keepOnlyReleases();
+    await bestEffort(outbox.whenIdle(), LAST_RELEASES_LIMIT_MS);
   }
 
   close(): { owed: OwedRelease[]; closed: Promise<void> } {
@@ -101,7 +119,7 @@ export class Channel {
     this.powerWatch?.stop();
     this.intervals.forEach((interval) => clearInterval(interval));
     const closed = this.options.transport.disconnect();
-    const owed = this.outbox.close();
+    const owed = this.outbox.close(this.failure !== undefined);
     this.deliverHeldBack();
     return { owed, closed };
   }
@@ -114,7 +132,7 @@ export class Channel {
   }
 
   /** A board that speaks link lines reads up to a line ending, whatever the settings say. */
-  private lineEndingFor(entry: Entry): string {
+  private lineEndingFor(entry: Pick<Entry, 'kind' | 'ending'>): string {
     const chosen = entry.ending ?? this.options.lineEnding();
     return chosen === '' && (this.heartbeat || entry.kind === 'internal') ? '\n' : chosen;
   }
@@ -122,17 +140,19 @@ export class Channel {
   private endWrite(entry: Entry, reached: boolean): void {
     // Only over HTTP does a finished write come from the sketch, and so prove it alive.
     if (reached && this.options.transport.kind === 'http') this.heard();
-    if (reached && entry.kind !== 'internal') this.options.events.emit('sent', entry.line);
+    const isUsersLine = entry.kind !== 'internal' && entry.control !== CANCEL_CUT_LINE.control;
+    if (reached && isUsersLine) this.options.events.emit('sent', entry.line);
     this.deliverHeldBack();
   }
 
   private receive(text: string, whole: boolean): void {
-    this.heard();
     const linkLine = parseLinkLine(text);
+    // A board that challenges or refuses us has obeyed nothing, so that confirms no release.
+    if (linkLine?.type !== 'auth' && linkLine?.type !== 'denied') this.heard();
     if (linkLine?.type !== 'pong') {
       // An answer can outrun the acknowledgement of its command, and must not be shown before it.
       this.heldBack.push([text, whole && !linkLine]);
-      if (!this.outbox.isWriting) this.deliverHeldBack();
+      if (!this.outbox.isWriting || this.heldBack.length >= MAX_HELD_BACK_LINES) this.deliverHeldBack();
     }
     if (linkLine) this.obey(linkLine);
   }
@@ -165,6 +185,7 @@ export class Channel {
   }
 
   private heard(): void {
+    this.outbox.owed.heard();
     this.heartbeat?.heard();
     this.powerWatch?.heard();
   }

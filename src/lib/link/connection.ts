@@ -1,4 +1,3 @@
-import { createNanoEvents } from 'nanoevents';
 import { Channel, type Route } from './channel';
 import {
   nextStatus,
@@ -6,14 +5,11 @@ import {
   type ConnectionEvent,
   type ConnectionStatus,
 } from './connectionState';
-import { bestEffort } from './deadline';
 import { boardAddress, type Endpoint } from './endpoint';
 import { needsTheUser, type LinkErrorCode } from './errors';
-import type { LinkEvents, RestReason } from './events';
-import { WRITE_DEADLINE_MS, type Outbox, type OwedRelease } from './outbox/outbox';
-
-/** Time for the line in flight to end and for the releases behind it, before a deliberate disconnect. */
-const FAREWELL_LIMIT_MS = WRITE_DEADLINE_MS + 1000;
+import { createLinkEmitter, type RestReason } from './events';
+import type { Outbox } from './outbox/outbox';
+import type { OwedRelease } from './outbox/owedReleases';
 
 export interface ConnectionOptions {
   routeTo(endpoint: Endpoint): Route;
@@ -22,7 +18,7 @@ export interface ConnectionOptions {
 
 /** Keeps the app connected to one board at a time: attempts, retries and letting go. */
 export class Connection {
-  readonly events = createNanoEvents<LinkEvents>();
+  readonly events = createLinkEmitter();
   status: ConnectionStatus = { state: 'idle' };
 
   protected readonly leftTurning = new Set<string>();
@@ -46,16 +42,18 @@ export class Connection {
     const isSame = JSON.stringify(endpoint) === JSON.stringify(this.endpoint);
     if (isSame && state === 'connected') return Promise.resolve(true);
     if (isSame && state === 'connecting') return this.connecting;
-    this.leave({ type: 'connect' });
-    this.endpoint = endpoint;
-    this.connecting = this.tryOnce(endpoint);
-    return this.connecting;
+    return this.events.together(() => {
+      this.leave({ type: 'connect' });
+      this.endpoint = endpoint;
+      this.connecting = this.tryOnce(endpoint);
+      return this.connecting;
+    });
   }
 
   /** Lets go of everything held, waits for those releases, and closes. */
   async disconnect(): Promise<void> {
-    this.leave({ type: 'disconnect' });
     this.endpoint = undefined;
+    this.leave({ type: 'disconnect' });
     await this.closing;
   }
 
@@ -65,7 +63,7 @@ export class Connection {
     const channel = new Channel({
       ...this.channelBasics(endpoint),
       isTest: true,
-      events: createNanoEvents(),
+      events: createLinkEmitter(),
       onBoardStopped: ignore,
       onDrop: ignore,
     });
@@ -120,11 +118,15 @@ export class Connection {
       return false;
     }
 
-    for (const { control, line } of this.owed.get(address) ?? []) void channel.outbox.stop(control, line);
-    this.owed.delete(address);
-    this.dispatch({ type: 'opened' });
-    channel.start();
-    return this.status.state === 'connected';
+    this.events.together(() => {
+      for (const { control, line, ending } of this.owed.get(address) ?? []) {
+        void channel.outbox.stop(control, line, { ending });
+      }
+      this.owed.delete(address);
+      this.dispatch({ type: 'opened' });
+      channel.start();
+    });
+    return attempt === this.attempt;
   }
 
   private channelBasics(endpoint: Endpoint) {
@@ -134,16 +136,17 @@ export class Connection {
 
   private lose(event: ConnectionEvent): void {
     const { endpoint } = this;
-    const attempt = this.end(event, ({ channel, address }) => this.close(channel, address));
-    if (endpoint && attempt === this.attempt && this.status.state === 'reconnecting') {
-      this.retryTimer = setTimeout(() => void this.tryOnce(endpoint), RETRY_INTERVAL_MS);
-    }
+    this.events.together(() => {
+      this.end(event, ({ channel, address }) => this.close(channel, address));
+      if (endpoint && this.status.state === 'reconnecting') {
+        this.retryTimer = setTimeout(() => void this.tryOnce(endpoint), RETRY_INTERVAL_MS);
+      }
+    });
   }
 
   private leave(event: ConnectionEvent): void {
     this.end(event, async ({ channel, address }) => {
-      channel.outbox.releaseAll();
-      if (!channel.outbox.isIdle) await bestEffort(channel.outbox.whenIdle(), FAREWELL_LIMIT_MS);
+      if (channel.outbox.isHolding || !channel.outbox.isIdle) await channel.finishSending();
       await this.close(channel, address);
     });
   }
@@ -151,13 +154,14 @@ export class Connection {
   private end(event: ConnectionEvent, close: (current: NonNullable<Connection['current']>) => Promise<void>) {
     const { current } = this;
     const wasConnected = this.status.state === 'connected';
-    const attempt = ++this.attempt;
+    this.attempt += 1;
     this.current = undefined;
     clearTimeout(this.retryTimer);
-    if (current) this.closing = close(current);
-    this.dispatch(event);
-    if (wasConnected) this.events.emit('rest', 'disconnected');
-    return attempt;
+    this.events.together(() => {
+      if (current) this.closing = close(current);
+      this.dispatch(event);
+      if (wasConnected) this.events.emit('rest', 'disconnected');
+    });
   }
 
   private close(channel: Channel, address: string): Promise<void> {

@@ -8,6 +8,10 @@ export function withDeadline<T>(work: Promise<T>, limitMs: number, code: LinkErr
   });
 }
 
+export function pause(ms: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, ms));
+}
+
 /** Waits for work whose failure changes nothing, and gives its result if it had one in time. */
 export function bestEffort<T>(work: Promise<T>, limitMs: number): Promise<T | undefined> {
   return withDeadline(work, limitMs, 'unreachable').catch(() => undefined);

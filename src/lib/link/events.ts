@@ -1,3 +1,4 @@
+import { createNanoEvents, type Emitter } from 'nanoevents';
 import type { ConnectionStatus } from './connectionState';
 import type { LinkErrorCode, LinkWarningCode } from './errors';
 import type { LineListener } from './lineReader';
@@ -16,4 +17,40 @@ export interface LinkEvents {
   warning: (code: LinkWarningCode) => void;
   /** Everything held or running has been let go, and must show itself at rest. */
   rest: (reason: RestReason) => void;
+}
+
+interface LinkEmitter extends Emitter<LinkEvents> {
+  /** Holds back the events of `change` until it is complete. */
+  together<T>(change: () => T): T;
+}
+
+/**
+ * A listener may call back into the link. So that it finds no change half made, and every listener hears
+ * events in the order in which they happened, an event waits for the one that is being announced.
+ */
+export function createLinkEmitter(): LinkEmitter {
+  const emitter = createNanoEvents<LinkEvents>();
+  const waiting: (() => void)[] = [];
+  let isBusy = false;
+
+  function together<T>(change: () => T): T {
+    if (isBusy) return change();
+    isBusy = true;
+    try {
+      const result = change();
+      while (waiting.length > 0) waiting.shift()?.();
+      return result;
+    } finally {
+      isBusy = false;
+      // A listener threw. The events behind it still count.
+      if (waiting.length > 0) together(() => undefined);
+    }
+  }
+
+  return {
+    events: emitter.events,
+    on: (name, listener) => emitter.on(name, listener),
+    emit: (name, ...details) => void together(() => waiting.push(() => emitter.emit(name, ...details))),
+    together,
+  };
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../numbers';
 import type { LinkWarningCode } from './errors';
 
 export const MAX_LINE_BYTES = 1024;
@@ -7,8 +8,6 @@ export const MAX_MESSAGE_BYTES = 16 * 1024;
 const LEARNING_MS = 1000;
 /** Longer than the gap between two notifications of one line, at any usual connection interval. */
 const PAUSE_MS = 150;
-/** Bytes that a serial bridge passes on this soon may belong to a line begun before we listened. */
-const JOINED_MID_LINE_MS = 150;
 const NOISE_SHARE = 0.3;
 const NOISE_WARNING_CHARS = 8;
 
@@ -16,6 +15,8 @@ const LF = 0x0a;
 const CR = 0x0d;
 const NUL = 0x00;
 const UNREADABLE = /[\u0001-\u0008\u000b-\u001a\u001c-\u001f\u007f\ufffd]/g;
+/** A damaged byte inside a number. One after it is usually a degree sign in Latin-1. */
+const DAMAGED_NUMBER = /\ufffd\.?\d/;
 
 /** `whole` is false for text that may be part of a line, or noise. It is shown, but never acted on. */
 export type LineListener = (text: string, whole: boolean) => void;
@@ -24,6 +25,7 @@ export type LineListener = (text: string, whole: boolean) => void;
 type Framing = 'learning' | 'endingsOnly' | 'pause' | 'notification';
 
 const decoder = new TextDecoder();
+const hasEnding = (bytes: Uint8Array) => bytes.includes(LF) || bytes.includes(CR);
 
 /** Turns what a board sends into lines, in bounded memory. */
 export class LineReader {
@@ -35,7 +37,9 @@ export class LineReader {
 
   private framing: Framing = 'learning';
   private isSerialBridge = false;
-  private listeningSince = 0;
+  private isCatchingUp = false;
+  private lastHeardAt = Infinity;
+  private undecidedBytes = 0;
   private undecided: { bytes: Uint8Array; at: number }[] = [];
   private timer?: ReturnType<typeof setTimeout>;
 
@@ -52,20 +56,20 @@ export class LineReader {
     this.endLine(complete && fits);
   }
 
+  /** Until `caughtUp`, what arrives may be the rest of a line begun before we listened. */
   startStream(isSerialBridge: boolean): void {
     this.isSerialBridge = isSerialBridge;
-    this.listeningSince = performance.now();
+    this.isCatchingUp = true;
+  }
+
+  caughtUp(): void {
+    this.isCatchingUp = false;
   }
 
   /** A BLE notification, which may hold any part of any number of lines. */
   pushNotification(bytes: Uint8Array): void {
-    const hasEnding = bytes.includes(LF) || bytes.includes(CR);
-    if (this.framing === 'learning') return this.learn(bytes, hasEnding);
-    // A board that ends some lines after all may also split them, so notifications no longer count.
-    if (hasEnding && this.framing === 'notification') this.framing = 'pause';
-    this.collect(bytes);
-    if (this.framing === 'notification') this.endLine();
-    if (this.framing === 'pause') this.after(PAUSE_MS, () => this.endLine());
+    if (this.framing === 'learning') this.learn(bytes);
+    else this.frame(bytes, performance.now());
   }
 
   stop(): void {
@@ -73,29 +77,42 @@ export class LineReader {
     this.undecided = [];
   }
 
-  private learn(bytes: Uint8Array, hasEnding: boolean): void {
-    const at = performance.now();
+  private learn(bytes: Uint8Array): void {
+    const withoutEndings = this.isSerialBridge ? 'pause' : 'notification';
     if (this.undecided.length === 0) {
-      this.mayLackItsStart = this.isSerialBridge && at - this.listeningSince < JOINED_MID_LINE_MS;
-      this.after(LEARNING_MS, () => this.decide(this.isSerialBridge ? 'pause' : 'notification'));
+      this.mayLackItsStart = this.isCatchingUp;
+      this.after(LEARNING_MS, () => this.decide(withoutEndings));
     }
-    this.undecided.push({ bytes, at });
-    if (hasEnding) this.decide('endingsOnly');
+    this.undecided.push({ bytes, at: performance.now() });
+    this.undecidedBytes += bytes.length;
+    if (hasEnding(bytes)) this.decide('endingsOnly');
+    else if (this.undecidedBytes > MAX_MESSAGE_BYTES) this.decide(withoutEndings);
   }
 
   private decide(framing: Framing): void {
     const held = this.undecided;
     this.stop();
     this.framing = framing;
-    held.forEach(({ bytes, at }, index) => {
-      this.pushNotification(bytes);
-      const nextAt = held[index + 1]?.at ?? performance.now();
-      if (framing === 'pause' && nextAt - at >= PAUSE_MS) this.endLine();
-    });
+    if (framing === 'notification') this.mayLackItsStart = false;
+    for (const { bytes, at } of held) this.frame(bytes, at);
+  }
+
+  private frame(bytes: Uint8Array, at: number): void {
+    // A board that ends some lines after all may also split them, so notifications no longer count.
+    if (this.framing === 'notification' && hasEnding(bytes)) this.framing = 'pause';
+    // By the clock as well as by a timer, since Android stops timers in the background.
+    if (this.framing === 'pause' && at - this.lastHeardAt >= PAUSE_MS) this.endLine();
+    this.lastHeardAt = at;
+    this.collect(bytes);
+    if (this.framing === 'notification') this.endLine();
+    if (this.framing === 'pause') this.after(at + PAUSE_MS - performance.now(), () => this.endLine());
   }
 
   private collect(bytes: Uint8Array): void {
+    // Where lines have endings, NUL only pads a packet, and may do so in the middle of a line.
+    const isNulPadding = this.framing === 'endingsOnly';
     for (const byte of bytes) {
+      if (byte === NUL && isNulPadding) continue;
       if (byte === LF || byte === CR || byte === NUL) this.endLine();
       else if (this.length === MAX_LINE_BYTES) this.cutLongLine();
       else if (!this.skippingLongLine) this.pending[this.length++] = byte;
@@ -105,7 +122,7 @@ export class LineReader {
   private cutLongLine(): void {
     this.endLine(false);
     this.skippingLongLine = true;
-    this.onWarning('lineTooLong');
+    if (this.noiseChars === 0) this.onWarning('lineTooLong');
   }
 
   private endLine(complete = true): void {
@@ -115,19 +132,20 @@ export class LineReader {
     if (this.length === 0) return;
     const text = decoder.decode(this.pending.subarray(0, this.length));
     this.length = 0;
-    this.onLine(text, !this.noteNoise(text) && whole);
+    this.onLine(text, !this.noteNoise(text) && whole && !DAMAGED_NUMBER.test(text));
   }
 
   private noteNoise(text: string): boolean {
     const unreadable = text.match(UNREADABLE)?.length ?? 0;
     const isNoise = unreadable > text.length * NOISE_SHARE;
-    this.noiseChars = isNoise ? this.noiseChars + unreadable : 0;
-    if (this.noiseChars >= NOISE_WARNING_CHARS) this.onWarning('noise');
+    // Noise holds a stray letter now and then, which must not clear its record.
+    this.noiseChars = clamp(this.noiseChars + (isNoise ? unreadable : -text.length), 0, NOISE_WARNING_CHARS);
+    if (this.noiseChars === NOISE_WARNING_CHARS) this.onWarning('noise');
     return isNoise;
   }
 
   private after(delayMs: number, action: () => void): void {
     clearTimeout(this.timer);
-    this.timer = setTimeout(action, delayMs);
+    this.timer = setTimeout(action, Math.max(0, delayMs));
   }
 }

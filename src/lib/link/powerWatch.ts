@@ -7,6 +7,12 @@ const MISSES_FOR_DEAD = 2;
 export type ProbeAnswer = 'alive' | 'delicate' | 'silent';
 export type Probe = (signal: AbortSignal) => Promise<ProbeAnswer>;
 
+interface PowerWatchHooks {
+  isMoving(): boolean;
+  onAlive(): void;
+  onDead(): void;
+}
+
 /** Notices that a Wi-Fi board with the user's own sketch lost power, which closes no socket. */
 export class PowerWatch {
   private readonly stopped = new AbortController();
@@ -17,8 +23,7 @@ export class PowerWatch {
 
   constructor(
     private readonly probe: Probe,
-    private readonly isMoving: () => boolean,
-    private readonly onDead: () => void,
+    private readonly hooks: PowerWatchHooks,
   ) {}
 
   /** A board that ignores the first request is never asked again: its silence would mean nothing. */
@@ -46,14 +51,18 @@ export class PowerWatch {
 
   private checkLater(): void {
     if (this.stopped.signal.aborted) return;
-    if (this.misses >= MISSES_FOR_DEAD) this.onDead();
+    if (this.misses >= MISSES_FOR_DEAD) this.hooks.onDead();
     else this.timer = setTimeout(() => void this.check(), CHECK_INTERVAL_MS);
   }
 
   private async check(): Promise<void> {
-    if (this.isQuiet && !(this.isDelicate && this.isMoving())) {
-      if ((await this.probe(this.stopped.signal)) !== 'silent') this.heard();
-      else if (this.isQuiet) this.misses += 1;
+    if (this.isQuiet && !(this.isDelicate && this.hooks.isMoving())) {
+      if ((await this.probe(this.stopped.signal)) !== 'silent') {
+        this.heard();
+        this.hooks.onAlive();
+      } else if (this.isQuiet) {
+        this.misses += 1;
+      }
     }
     this.checkLater();
   }

@@ -10,6 +10,10 @@ export interface Transport {
   readonly state: TransportState;
   /** A 9600-baud wire lies behind the radio. Known once connected. */
   readonly isSerialBridge: boolean;
+  /** A finished write means that the board has the line, and not only that the phone took it. */
+  readonly acknowledgesWrites: boolean;
+  /** A longer line goes in parts, so a drop can leave half of it on the board. */
+  readonly packetBytes: number;
   connect(): Promise<void>;
   /** Takes one line with its ending. The caller waits for a write before it starts the next. */
   write(line: string): Promise<void>;
@@ -36,6 +40,8 @@ export abstract class BaseTransport implements Transport {
   abstract readonly kind: Transport['kind'];
   state: TransportState = 'idle';
   isSerialBridge = false;
+  acknowledgesWrites = true;
+  packetBytes = Infinity;
 
   private readonly emitter = createNanoEvents<TransportEvents>();
   private closing?: Promise<void>;
@@ -45,7 +51,7 @@ export abstract class BaseTransport implements Transport {
   );
 
   protected abstract open(): Promise<void>;
-  protected abstract close(): Promise<void> | void;
+  protected abstract close(wasOpen: boolean): Promise<void> | void;
   abstract write(line: string): Promise<void>;
 
   async connect(): Promise<void> {
@@ -58,9 +64,10 @@ export abstract class BaseTransport implements Transport {
   disconnect(): Promise<void> {
     // Listeners go first, so that whatever the platform still calls back does nothing.
     this.emitter.events = {};
+    const wasOpen = this.state === 'open';
     this.state = 'closed';
     this.reader.stop();
-    this.closing ??= Promise.resolve(this.close());
+    this.closing ??= Promise.resolve(this.close(wasOpen));
     return this.closing;
   }
 
@@ -86,6 +93,7 @@ export abstract class BaseTransport implements Transport {
   }
 
   protected drop(code: LinkErrorCode): void {
+    this.state = 'closed';
     this.emitter.emit('drop', code);
     void this.disconnect();
   }

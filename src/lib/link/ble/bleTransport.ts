@@ -1,7 +1,7 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { clamp } from '../../numbers';
-import { bestEffort, withDeadline } from '../deadline';
-import { LinkError } from '../errors';
+import { bestEffort, pause, withDeadline } from '../deadline';
+import { LinkError, type LinkErrorCode } from '../errors';
 import { BaseTransport } from '../transport';
 import { bleCause, stateCause } from './bleErrors';
 import { poweredOn } from './poweredOn';
@@ -16,15 +16,20 @@ const MAX_CHUNK_BYTES = 512;
 const ATT_HEADER_BYTES = 3;
 const WANTED_MTU = 247;
 const HIGH_PRIORITY = 1;
+const NOTIFY_SWITCH_DESCRIPTOR = '00002902-0000-1000-8000-00805f9b34fb';
+/** A few connection intervals: time for what either radio has queued to cross. */
+const AIR_TIME_MS = 150;
 
 const encoder = new TextEncoder();
 
 export class BleTransport extends BaseTransport {
   readonly kind = 'ble';
+  override packetBytes = MIN_CHUNK_BYTES;
   private readonly subscriptions: Subscription[] = [];
   private manager?: BleManager;
   private writeChunk?: (base64: string) => Promise<unknown>;
-  private chunkBytes = MIN_CHUNK_BYTES;
+  private pendingConnect?: Promise<unknown>;
+  private airClearAt = 0;
 
   constructor(
     private readonly radio: Radio,
@@ -35,10 +40,10 @@ export class BleTransport extends BaseTransport {
 
   async write(line: string): Promise<void> {
     const bytes = encoder.encode(line);
-    for (let start = 0; start < bytes.length; start += this.chunkBytes) {
+    for (let start = 0; start < bytes.length; start += this.packetBytes) {
       this.throwIfClosed();
       try {
-        await this.writeChunk?.(fromByteArray(bytes.subarray(start, start + this.chunkBytes)));
+        await this.writeChunk?.(fromByteArray(bytes.subarray(start, start + this.packetBytes)));
       } catch (error) {
         const cause = bleCause(error, 'writeFailed');
         // After half a line, the next line would run into it.
@@ -46,6 +51,7 @@ export class BleTransport extends BaseTransport {
         throw new LinkError(cause);
       }
     }
+    if (!this.acknowledgesWrites) this.airClearAt = performance.now() + AIR_TIME_MS;
   }
 
   async readRssi(): Promise<number | undefined> {
@@ -60,21 +66,35 @@ export class BleTransport extends BaseTransport {
       const manager = await poweredOn(this.radio);
       this.throwIfClosed();
       this.manager = manager;
-      await this.step(manager.connectToDevice(this.id, { timeout: CONNECT_LIMIT_MS }));
+      this.pendingConnect = manager.connectToDevice(this.id, { timeout: CONNECT_LIMIT_MS });
+      await this.step(this.pendingConnect);
+      this.pendingConnect = undefined;
       this.watchForDrops(manager);
       const profile = await this.discover(manager);
       await this.tune(manager, profile);
-      this.attach(manager, profile);
+      this.prepareWrites(manager, profile);
+      await this.subscribe(manager, profile);
     } catch (error) {
-      const cause = bleCause(error, 'unreachable');
-      throw new LinkError(cause === 'connectionLost' ? 'unreachable' : cause);
+      throw new LinkError(beforeConnected(bleCause(error, 'unreachable')));
     }
   }
 
-  protected async close(): Promise<void> {
+  protected async close(wasOpen: boolean): Promise<void> {
+    const { manager, pendingConnect } = this;
     for (const subscription of this.subscriptions.splice(0)) subscription.remove();
+    if (!manager) return;
+    // Cancelling discards what the phone has not yet sent, and that would be the last release.
+    const unsentMs = this.airClearAt - performance.now();
+    if (wasOpen && unsentMs > 0) await pause(unsentMs);
     // This rejects when the board has already gone.
-    if (this.manager) await bestEffort(this.manager.cancelDeviceConnection(this.id), OPTIONAL_STEP_LIMIT_MS);
+    const cancel = () => bestEffort(manager.cancelDeviceConnection(this.id), OPTIONAL_STEP_LIMIT_MS);
+    await cancel();
+    // On Android the library starts to connect a moment after it is asked, and misses a cancel before that.
+    if (pendingConnect && (await bestEffort(pendingConnect, CONNECT_LIMIT_MS))) await cancel();
+  }
+
+  protected override drop(code: LinkErrorCode): void {
+    super.drop(this.state === 'connecting' ? beforeConnected(code) : code);
   }
 
   private async step<T>(work: Promise<T>): Promise<T> {
@@ -115,18 +135,22 @@ export class BleTransport extends BaseTransport {
     if (isSerialBridge) return;
     // The MTU of the connect result is stale; only this answer holds the agreed one.
     const agreed = await bestEffort(manager.requestMTUForDevice(this.id, WANTED_MTU), OPTIONAL_STEP_LIMIT_MS);
-    if (agreed) this.chunkBytes = clamp(agreed.mtu - ATT_HEADER_BYTES, MIN_CHUNK_BYTES, MAX_CHUNK_BYTES);
+    if (agreed) this.packetBytes = clamp(agreed.mtu - ATT_HEADER_BYTES, MIN_CHUNK_BYTES, MAX_CHUNK_BYTES);
   }
 
-  private attach(manager: BleManager, { write, notify, isSerialBridge }: Profile): void {
-    this.throwIfClosed();
+  private prepareWrites(manager: BleManager, { write, isSerialBridge }: Profile): void {
     this.isSerialBridge = isSerialBridge;
+    this.acknowledgesWrites = !write.isWritableWithoutResponse;
     // Unacknowledged writes cost no round trip, and the radio still repeats them until they arrive.
     this.writeChunk = write.isWritableWithoutResponse
       ? (value) =>
           manager.writeCharacteristicWithoutResponseForDevice(this.id, write.serviceUUID, write.uuid, value)
       : (value) =>
           manager.writeCharacteristicWithResponseForDevice(this.id, write.serviceUUID, write.uuid, value);
+  }
+
+  private async subscribe(manager: BleManager, { notify, isSerialBridge }: Profile): Promise<void> {
+    this.throwIfClosed();
     if (!notify) return;
     this.reader.startStream(isSerialBridge);
     this.subscriptions.push(
@@ -136,5 +160,18 @@ export class BleTransport extends BaseTransport {
         else if (update?.value) this.reader.pushNotification(toByteArray(update.value));
       }),
     );
+    // The library never says when notifications are on. Requests are answered in order, so this one does.
+    await bestEffort(
+      manager.readDescriptorForDevice(this.id, notify.serviceUUID, notify.uuid, NOTIFY_SWITCH_DESCRIPTOR),
+      OPTIONAL_STEP_LIMIT_MS,
+    );
+    this.throwIfClosed();
+    // The rest of a line that the board had already begun arrives within this time.
+    await pause(AIR_TIME_MS);
+    this.reader.caughtUp();
   }
+}
+
+function beforeConnected(cause: LinkErrorCode): LinkErrorCode {
+  return cause === 'connectionLost' ? 'unreachable' : cause;
 }

@@ -46,6 +46,12 @@ export interface BleManager {
   requestMTUForDevice(id: string, mtu: number): Promise<Peripheral>;
   requestConnectionPriorityForDevice(id: string, priority: number): Promise<unknown>;
   readRSSIForDevice(id: string): Promise<Peripheral>;
+  readDescriptorForDevice(
+    id: string,
+    service: string,
+    characteristic: string,
+    descriptor: string,
+  ): Promise<unknown>;
   writeCharacteristicWithResponseForDevice: Write;
   writeCharacteristicWithoutResponseForDevice: Write;
   monitorCharacteristicForDevice(

@@ -19,6 +19,8 @@ export interface Entry {
   settle?: (outcome: Outcome) => void;
 }
 
+export type LineEndingFor = (entry: Pick<Entry, 'kind' | 'ending'>) => string;
+
 export function newEntry(fields: Omit<Entry, 'askedAt' | 'failures'>): Entry {
   return { ...fields, askedAt: performance.now(), failures: 0 };
 }

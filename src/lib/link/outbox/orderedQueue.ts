@@ -1,6 +1,6 @@
 import type { Entry } from './entry';
 
-export const STALE_PRESS_MS = 500;
+const STALE_PRESS_MS = 500;
 export const MAX_WAITING_COMMANDS = 200;
 
 /** Commands, presses and releases, which keep the order in which they were asked for. */
@@ -43,8 +43,16 @@ export class OrderedQueue {
 
   /** Removes taps that would only play out late. */
   takeStalePresses(now: number): Entry[] {
-    const stale = this.entries.filter((entry) => entry.letGo && now - entry.askedAt >= STALE_PRESS_MS);
-    if (stale.length > 0) this.entries = this.entries.filter((entry) => !stale.includes(entry));
-    return stale;
+    return this.takeWhere((entry) => Boolean(entry.letGo) && now - entry.askedAt >= STALE_PRESS_MS);
+  }
+
+  takeCommands(): Entry[] {
+    return this.takeWhere((entry) => entry.kind !== 'release');
+  }
+
+  private takeWhere(matches: (entry: Entry) => boolean): Entry[] {
+    const taken = this.entries.filter(matches);
+    if (taken.length > 0) this.entries = this.entries.filter((entry) => !matches(entry));
+    return taken;
   }
 }

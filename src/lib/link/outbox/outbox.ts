@@ -1,25 +1,18 @@
 import { codeOf, type LinkErrorCode } from '../errors';
 import type { Transport } from '../transport';
 import { BridgeBudget } from './bridgeBudget';
-import { newEntry, type Entry, type Outcome } from './entry';
+import { newEntry, type Entry, type LineEndingFor, type Outcome } from './entry';
 import { OrderedQueue } from './orderedQueue';
+import { OwedReleases, type OwedRelease } from './owedReleases';
+import { isWorthRetrying, reachedBoard, Retries } from './retries';
 import { ValueSlots } from './valueSlots';
 
 export const WRITE_DEADLINE_MS = 3000;
-const RETRY_DELAY_MS = 50;
-/** Writes that keep failing for this long mean that the link is gone. */
-const FAILING_LIMIT_MS = 1500;
-/** A board that answers 500 did get the line, so retrying it for ever would only block the rest. */
-const SERVER_ERROR_TRIES = 5;
-const REFUSALS: readonly LinkErrorCode[] = ['httpNotFound', 'httpRedirect', 'httpRejected'];
-
-export interface OwedRelease {
-  control: string;
-  line: string;
-}
+/** Behind a long run of commands, a board that is never pinged would be taken for dead. */
+const PING_PATIENCE_MS = 1000;
 
 export interface OutboxHooks {
-  lineEnding(entry: Entry): string;
+  lineEnding: LineEndingFor;
   /** A write ended. `reached` says that the board has the line, even if it then refused it. */
   onWriteEnd(entry: Entry, reached: boolean): void;
   /** A line that the user asked for will not be carried out. */
@@ -27,31 +20,29 @@ export interface OutboxHooks {
   onStalled(cause: LinkErrorCode): void;
 }
 
-type Writer = Pick<Transport, 'write' | 'abandonWrite' | 'hurry' | 'isSerialBridge'>;
-
 /** Decides which line goes next on one open link. docs/protocol.md gives the rules. */
 export class Outbox {
+  readonly owed: OwedReleases;
   private readonly queue = new OrderedQueue();
   private readonly values = new ValueSlots();
   private readonly budget = new BridgeBudget();
-  /** The line that puts each held control at rest. */
-  private readonly holds = new Map<string, string>();
+  private readonly retries = new Retries();
   private waitingLinkLine?: Entry;
   private inFlight?: Entry;
   private lastWritten?: Entry;
-  private retryAt = 0;
-  private failingSince?: number;
   private timer?: ReturnType<typeof setTimeout>;
   private closed = false;
   private onIdle?: () => void;
 
   constructor(
-    private readonly transport: Writer,
+    private readonly transport: Transport,
     private readonly hooks: OutboxHooks,
-  ) {}
+  ) {
+    this.owed = new OwedReleases(transport, hooks.lineEnding);
+  }
 
   get isHolding(): boolean {
-    return this.holds.size > 0;
+    return this.owed.holds.size > 0;
   }
 
   get isWriting(): boolean {
@@ -76,55 +67,60 @@ export class Outbox {
   }
 
   linkLine(line: string): void {
-    this.waitingLinkLine = newEntry({ kind: 'internal', line });
+    if (this.waitingLinkLine?.line !== line) this.waitingLinkLine = newEntry({ kind: 'internal', line });
     this.pump();
   }
 
   hold(control: string, releaseLine: string): void {
-    this.holds.set(control, releaseLine);
+    this.owed.holds.set(control, releaseLine);
   }
 
   dismissHold(control: string): void {
-    this.holds.delete(control);
+    this.owed.holds.delete(control);
   }
 
   release(control: string): void {
-    const line = this.holds.get(control);
+    const line = this.owed.holds.get(control);
     if (line === undefined) this.supersede(control);
-    else void this.stop(control, line, true);
+    else void this.stop(control, line, { endsHold: true });
   }
 
   releaseAll(): void {
-    for (const control of [...this.holds.keys()]) this.release(control);
+    for (const control of [...this.owed.holds.keys()]) this.release(control);
   }
 
-  stop(control: string, line: string, endsHold = false): Promise<Outcome> {
-    this.holds.delete(control);
+  stop(control: string, line: string, options: Pick<Entry, 'endsHold' | 'ending'> = {}): Promise<Outcome> {
+    this.owed.holds.delete(control);
     if (this.inFlight) this.transport.hurry?.();
-    return this.enqueue(newEntry({ kind: 'release', control, line, endsHold }));
+    return this.enqueue(newEntry({ kind: 'release', control, line, ...options }));
   }
 
   whenIdle(): Promise<void> {
     return this.isIdle || this.closed ? Promise.resolve() : new Promise((resolve) => (this.onIdle = resolve));
   }
 
+  /** Clears the way for the releases, when there is no time left for anything else. */
+  keepOnlyReleases(): void {
+    this.values.clear();
+    for (const entry of this.queue.takeCommands()) this.giveUp(entry, 'cancelled', 'linkTooSlow');
+    this.pump();
+  }
+
   /** Empties the outbox for good, and returns the releases that the board is still owed. */
-  close(): OwedRelease[] {
+  close(hasDropped: boolean): OwedRelease[] {
     if (this.closed) return [];
     this.closed = true;
     clearTimeout(this.timer);
-    const owed: OwedRelease[] = [];
     const { inFlight } = this;
+    const waiting = this.queue.takeAll();
     this.inFlight = undefined;
-    for (const entry of [...(inFlight ? [inFlight] : []), ...this.queue.takeAll()]) {
-      const { kind, control = '', line } = entry;
-      if (kind === 'release') owed.push({ control, line });
-      if (kind === 'command' || kind === 'press') this.hooks.onUnsent(line, 'connectionLost');
+    for (const entry of inFlight ? [inFlight, ...waiting] : waiting) {
       entry.settle?.(entry === inFlight ? 'failed' : 'cancelled');
+      if (entry.kind === 'command' || entry.kind === 'press')
+        this.hooks.onUnsent(entry.line, 'connectionLost');
     }
-    for (const [control, line] of this.holds) owed.push({ control, line });
     this.onIdle?.();
-    return owed.filter(({ line }, index) => owed.findIndex((other) => other.line === line) === index);
+    return this.owed.list(inFlight, waiting, hasDropped);
   }
 
   private enqueue(entry: Entry): Promise<Outcome> {
@@ -148,7 +144,10 @@ export class Outbox {
     clearTimeout(this.timer);
     const now = performance.now();
     const stale = this.queue.takeStalePresses(now);
-    while (this.repeatsLastRelease(this.queue.first)) this.queue.takeFirst()?.settle?.('written');
+    for (let first = this.queue.first; first && this.repeatsLastRelease(first); first = this.queue.first) {
+      this.queue.takeFirst();
+      this.markWritten(first);
+    }
 
     const next = this.choose(now);
     if (next) {
@@ -162,24 +161,28 @@ export class Outbox {
     if (this.isIdle) this.onIdle?.();
   }
 
-  private repeatsLastRelease(entry: Entry | undefined): boolean {
-    const last = this.lastWritten;
-    return Boolean(entry?.endsHold) && last?.kind === 'release' && last.line === entry?.line;
+  private repeatsLastRelease({ endsHold, line }: Entry): boolean {
+    return Boolean(endsHold) && this.lastWritten?.kind === 'release' && this.lastWritten.line === line;
   }
 
   private choose(now: number): { entry: Entry; dueAt: number } | undefined {
-    if (this.queue.first) return { entry: this.queue.first, dueAt: 0 };
+    const { first } = this.queue;
+    const ping = this.waitingLinkLine;
+    if (first) {
+      const isPingsTurn = ping && first.kind !== 'release' && now - ping.askedAt >= PING_PATIENCE_MS;
+      return { entry: isPingsTurn ? ping : first, dueAt: 0 };
+    }
     const value = this.values.peek();
     // On a link slower than the ping interval, pings would otherwise take every turn.
     const isValuesTurn = value && value.dueAt <= now && this.lastWritten?.kind === 'internal';
-    return this.waitingLinkLine && !isValuesTurn ? { entry: this.waitingLinkLine, dueAt: 0 } : value;
+    return ping && !isValuesTurn ? { entry: ping, dueAt: 0 } : value;
   }
 
   private allowedAt(entry: Entry, bytes: number): number {
     const pacedAt = this.transport.isSerialBridge
       ? this.budget.allowedAt(bytes, entry.kind === 'release')
       : 0;
-    return Math.max(pacedAt, entry.failures > 0 ? this.retryAt : 0);
+    return Math.max(pacedAt, this.retries.allowedAt(entry));
   }
 
   private write(entry: Entry, text: string, now: number): void {
@@ -207,30 +210,32 @@ export class Outbox {
   }
 
   private endWrite(entry: Entry, startedAt: number, failure?: LinkErrorCode): void {
-    const now = performance.now();
-    const reached = !failure || failure === 'httpServerError' || REFUSALS.includes(failure);
-    const stalled = !reached && now - (this.failingSince ?? now) >= FAILING_LIMIT_MS;
     clearTimeout(this.timer);
     this.inFlight = undefined;
     this.lastWritten = failure ? undefined : entry;
-    this.failingSince = reached ? undefined : (this.failingSince ?? startedAt);
-
-    if (failure) this.retryOrGiveUp(entry, failure, now);
-    else entry.settle?.('written');
-    this.hooks.onWriteEnd(entry, reached);
-    if (stalled) this.hooks.onStalled(failure);
-    else this.pump();
+    this.retries.note(failure, startedAt);
+    try {
+      if (failure) this.retryOrGiveUp(entry, failure);
+      else this.markWritten(entry);
+      this.hooks.onWriteEnd(entry, reachedBoard(failure));
+    } finally {
+      // A listener that throws must not strand the release that is waiting.
+      if (failure && this.retries.hasStalled) this.hooks.onStalled(failure);
+      else this.pump();
+    }
   }
 
-  /** Releases and values say where a control stands, so sending one twice does no harm. */
-  private retryOrGiveUp(entry: Entry, failure: LinkErrorCode, now: number): void {
+  private markWritten(entry: Entry): void {
+    entry.settle?.('written');
+    this.owed.noteWritten(entry);
+  }
+
+  private retryOrGiveUp(entry: Entry, failure: LinkErrorCode): void {
     entry.failures += 1;
-    this.retryAt = now + RETRY_DELAY_MS;
-    const hopeless =
-      REFUSALS.includes(failure) || (failure === 'httpServerError' && entry.failures >= SERVER_ERROR_TRIES);
-    if (entry.kind === 'release' && !hopeless) this.queue.putBack(entry);
-    else if (entry.kind === 'value' && !hopeless) this.values.putBack(entry);
-    else if (entry.kind !== 'internal') this.giveUp(entry, 'failed', failure);
+    if (entry.kind === 'internal') return;
+    if (!isWorthRetrying(entry, failure)) this.giveUp(entry, 'failed', failure);
+    else if (entry.kind === 'release') this.queue.putBack(entry);
+    else this.values.putBack(entry);
   }
 
   private giveUp(entry: Entry, outcome: Outcome, cause: LinkErrorCode): void {

@@ -23,6 +23,10 @@ export class ValueSlots {
     if (slot) this.slots.set(control, { dueAt: slot.dueAt });
   }
 
+  clear(): void {
+    this.slots.clear();
+  }
+
   /** The waiting value whose control sent longest ago, so that slots take turns. */
   peek(): { entry: Entry; dueAt: number } | undefined {
     let next: { entry: Entry; dueAt: number } | undefined;

@@ -6,7 +6,7 @@ import { BaseTransport } from '../transport';
 import { authorizationHeader, httpUrl } from './address';
 import type { Network, Reply } from './network';
 
-export const BODY_LIMIT_MS = 1000;
+const BODY_LIMIT_MS = 1000;
 /** The board has the command once its headers are here, so a release need not wait for a slow body. */
 const HURRIED_BODY_LIMIT_MS = 50;
 

@@ -12,6 +12,7 @@ const encoder = new TextEncoder();
 
 export class WebSocketTransport extends BaseTransport {
   readonly kind = 'ws';
+  override acknowledgesWrites = false;
   private socket?: Socket;
 
   constructor(
