@@ -2,9 +2,14 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, randomBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
+/** The app ends a line that a drop cut short with this, so that it is no command. */
+const CANCEL = '\u0018';
+
 export interface SketchOptions {
   /** Speaks link lines, as the bundled sketches do. Without it, this is a user's own sketch. */
   pingIntervalMs?: number;
+  /** Says `#stopped` when nothing has come for this long after a command, as the sketches with motors do. */
+  failsafeMs?: number;
   /** Obeys nobody without it. */
   token?: string;
   /** Prints a temperature and a humidity this often. */
@@ -33,15 +38,20 @@ export class Sketch {
   /** Every line that arrived, link lines and refused ones included. */
   readonly heard: string[] = [];
 
+  private readonly clients = new Set<(line: string) => void>();
+  /** What it had to say while no client was connected, which goes with its next answer. */
+  private readonly unsaid: string[] = [];
+  private failsafe?: ReturnType<typeof setTimeout>;
+
   constructor(public options: SketchOptions = {}) {}
 
   /** Takes one line from a client that may command, and gives the lines that answer it. */
   answer(line: string): string[] {
     this.heard.push(line);
-    if (line === '#ping' && this.options.pingIntervalMs) return ['#pong'];
-    this.received.push(line);
-    const reply = this.options.onCommand?.(line);
-    return typeof reply === 'string' ? [reply] : [];
+    const isPing = line === '#ping' && Boolean(this.options.pingIntervalMs);
+    if (!isPing || this.failsafe) this.restartFailsafe();
+    const reply = isPing ? '#pong' : this.obey(line);
+    return [...this.unsaid.splice(0), ...(typeof reply === 'string' ? [reply] : [])];
   }
 
   greeting(): string[] {
@@ -57,6 +67,7 @@ export class Sketch {
     say(awaitedProof ? [`#auth ${nonce}`] : this.greeting());
     const timer =
       readingIntervalMs && setInterval(() => awaitedProof || say(sensorLines()), readingIntervalMs);
+    this.clients.add(println);
 
     return {
       hear: (line) => {
@@ -66,7 +77,26 @@ export class Sketch {
         awaitedProof = undefined;
         say([`#hello ${(this.options.pingIntervalMs ??= 3000)}`]);
       },
-      end: () => clearInterval(timer),
+      end: () => {
+        clearInterval(timer);
+        this.clients.delete(println);
+      },
     };
+  }
+
+  private obey(line: string): string | void {
+    if (line.endsWith(CANCEL)) return;
+    this.received.push(line);
+    return this.options.onCommand?.(line);
+  }
+
+  private restartFailsafe(): void {
+    if (!this.options.failsafeMs) return;
+    clearTimeout(this.failsafe);
+    this.failsafe = setTimeout(() => {
+      this.failsafe = undefined;
+      if (this.clients.size === 0) this.unsaid.push('#stopped');
+      for (const println of this.clients) println('#stopped');
+    }, this.options.failsafeMs);
   }
 }
