@@ -1,5 +1,5 @@
 import { use, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useLocale, useT } from '@/hooks/useLocale';
@@ -15,6 +15,7 @@ interface SortableListProps<Item> {
   /** Place `handle` in the item: it is what the user drags. */
   renderItem(item: Item, handle: ReactNode, index: number): ReactElement;
   onReorder(ids: string[]): void;
+  /** Cells run from the left in every language. */
   columns?: number;
 }
 
@@ -25,7 +26,7 @@ export function SortableList<Item extends { id: string }>(props: SortableListPro
   const { direction } = useLocale();
   const move = (from: number, to: number) => {
     const ids = items.map(({ id }) => id);
-    if (to < 0 || to >= ids.length) return;
+    if (to === from || to < 0 || to >= ids.length) return;
     ids.splice(to, 0, ...ids.splice(from, 1));
     onReorder(ids);
   };
@@ -40,6 +41,9 @@ export function SortableList<Item extends { id: string }>(props: SortableListPro
         columnGap={space.gap}
         customHandle
         dragActivationDelay={0}
+        // A drag begins a frame after the touch, and a quick finger must not lose it meanwhile.
+        dragActivationFailOffset={Infinity}
+        enableActiveItemSnap={false}
         activeItemScale={1.02}
         activeItemShadowOpacity={0}
         inactiveItemOpacity={1}
@@ -72,10 +76,21 @@ function Handle({ name, onMove }: { name: string; onMove(by: number): void }) {
           { name: 'later', label: t('common.moveLater') },
         ]}
         onAccessibilityAction={({ nativeEvent }) => onMove(nativeEvent.actionName === 'earlier' ? -1 : 1)}
-        style={{ width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' }}
+        style={styles.handle}
       >
         <Icon glyph={icons.drag} color="secondaryText" />
       </View>
     </Sortable.Handle>
   );
 }
+
+const styles = StyleSheet.create({
+  handle: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // A browser would take a quick drag for a scroll.
+    ...Platform.select({ web: { touchAction: 'none' } }),
+  },
+});
