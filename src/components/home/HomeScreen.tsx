@@ -12,6 +12,7 @@ import { useT } from '@/hooks/useLocale';
 import { useOpenControl } from '@/hooks/useOpenControl';
 import { READY_CONTROLS } from '@/lib/controls/readyControls';
 import { space } from '@/theme/theme';
+import { PanelsSection } from './PanelsSection';
 import { Tile, TileGrid } from './Tile';
 
 const TOOLS = [
@@ -46,6 +47,7 @@ export function HomeScreen() {
           ))}
         </TileGrid>
       </Section>
+      <PanelsSection />
       <Section title={t('home.tools')}>
         <ListCard>
           {TOOLS.map(({ name, route }) => (

@@ -1,0 +1,1 @@
+export { PanelsScreen as default } from '@/components/panels/PanelsScreen';
