@@ -1,13 +1,15 @@
 import { useMemo, type PropsWithChildren } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useHold, type HoldEnd } from '@/hooks/useHold';
 import { useT } from '@/hooks/useLocale';
-import { themedStyles } from '@/hooks/useTheme';
-import { DISABLED_OPACITY, radius, space } from '@/theme/theme';
+import { useColors } from '@/hooks/useTheme';
+import { DISABLED_OPACITY, motion, radius, space } from '@/theme/theme';
+import { holdAccess } from './access/access';
+import { holdGesture } from './holdGesture';
 
 interface HoldPadProps {
   /** Read out by screen readers. */
@@ -31,10 +33,10 @@ export function HoldPad({
   children,
 }: PropsWithChildren<HoldPadProps>) {
   const t = useT();
-  const styles = useStyles();
+  const { card, border, primaryWash, icon } = useColors();
   const haptic = useHaptics();
   const isDown = useSharedValue(false);
-  const { begin, lift, isHeld } = useHold({
+  const hold = useHold({
     disabled,
     onBegin() {
       onPress();
@@ -46,57 +48,48 @@ export function HoldPad({
       isDown.set(false);
     },
   });
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .enabled(!disabled)
-        .minDistance(0)
-        .onBegin(() => {
-          scheduleOnRN(begin);
-          isDown.set(true);
-        })
-        .onFinalize(() => {
-          scheduleOnRN(lift);
-          isDown.set(false);
-        }),
-    [disabled, begin, lift, isDown],
-  );
-  const glow = useAnimatedStyle(() => ({ opacity: isDown.get() ? 1 : 0 }));
+  const { begin, lift } = hold;
+  const gesture = useMemo(() => {
+    const down = () => {
+      'worklet';
+      scheduleOnRN(begin);
+      isDown.set(true);
+    };
+    const up = () => {
+      'worklet';
+      scheduleOnRN(lift);
+      isDown.set(false);
+    };
+    return holdGesture(disabled, down, up);
+  }, [disabled, begin, lift, isDown]);
+  const look = useAnimatedStyle(() => ({
+    backgroundColor: isDown.get() ? primaryWash : card,
+    borderColor: isDown.get() ? icon : border,
+    transform: [{ scale: isDown.get() ? motion.pressScale : 1 }],
+  }));
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="button"
+      <Animated.View
+        {...holdAccess(hold)}
         aria-label={label}
         aria-disabled={disabled}
         accessibilityHint={t('controls.holdHint')}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={() => (isHeld() ? lift() : begin())}
-        style={[styles.pad, style, disabled && styles.disabled]}
+        style={[styles.pad, style, look, disabled && styles.disabled]}
       >
-        <Animated.View style={[StyleSheet.absoluteFill, styles.glow, glow]} />
         {children}
-      </View>
+      </Animated.View>
     </GestureDetector>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   pad: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  glow: {
-    borderRadius: radius.card - 1,
-    borderWidth: 2,
-    borderColor: colors.icon,
-    backgroundColor: colors.primaryWash,
   },
   disabled: { opacity: DISABLED_OPACITY },
-}));
+});

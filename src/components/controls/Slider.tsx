@@ -1,24 +1,22 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
-import * as v from 'valibot';
-import { IconButton } from '@/components/ui/Button';
+import { useEffect, useReducer, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { Direction } from '@/components/ui/Direction';
+import { Icon } from '@/components/ui/Icon';
 import { icons } from '@/components/ui/icons';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { FieldError, Input } from '@/components/ui/TextField';
 import { useHaptics } from '@/hooks/useHaptics';
+import { useHold } from '@/hooks/useHold';
 import { useLocale } from '@/hooks/useLocale';
 import { useStableCallback } from '@/hooks/useStableCallback';
+import { themedStyles } from '@/hooks/useTheme';
 import { clamp, type Range } from '@/lib/numbers';
-import { integerSchema } from '@/lib/text/fields';
-import { unpackMessage, type Message } from '@/lib/text/message';
-import { DISABLED_OPACITY, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { sliderAccess } from './access/access';
+import { GestureButton } from './GestureButton';
+import { SliderNumber, type SliderNumberHandle } from './SliderNumber';
 import { SliderTrack } from './SliderTrack';
-
-/** A screen reader's swipe crosses the range in about this many steps. */
-const SPOKEN_STEPS = 20;
 
 interface SliderProps {
   label: string;
@@ -31,131 +29,132 @@ interface SliderProps {
   onSettle(value: number): void;
   disabled?: boolean;
   unit?: string;
+  /** Stands under the label. */
+  hint?: string;
   /** Stands beside the label. */
   accessory?: ReactNode;
+  /** Is kept at the thumb's value on the UI thread, for a drawing that follows it. */
+  position?: SharedValue<number>;
 }
 
-/** A whole number that can be dragged, stepped or typed. */
-export function Slider({
-  label,
-  range,
-  value,
-  onChange,
-  onSettle,
-  disabled = false,
-  unit,
-  accessory,
-}: SliderProps) {
-  const { min, max } = range;
+/** A whole number that can be dragged, stepped or typed. Its children stand above the track. */
+export function Slider(props: PropsWithChildren<SliderProps>) {
+  const {
+    label,
+    range,
+    value,
+    onChange,
+    onSettle,
+    disabled = false,
+    unit,
+    hint,
+    accessory,
+    children,
+  } = props;
   const { t, formatNumber } = useLocale();
+  const styles = useStyles();
   const haptic = useHaptics();
-  const position = useSharedValue(value);
+  const ownPosition = useSharedValue(value);
+  const position = props.position ?? ownPosition;
+  const followsFinger = useSharedValue(false);
+  const number = useRef<SliderNumberHandle>(null);
   const latest = useRef(value);
-  const [sliding, setSliding] = useState<number>();
-  const [typed, setTyped] = useState<{ text: string; error?: Message }>();
-  const shown = sliding ?? value;
-  const isSliding = sliding !== undefined;
+  const [settledCount, countSettling] = useReducer((count: number) => count + 1, 0);
 
-  useEffect(() => {
-    if (isSliding) return;
-    latest.current = value;
-    position.set(value);
-  }, [value, isSliding, position]);
-
-  const slide = useStableCallback((next: number) => {
+  const pass = useStableCallback((next: number) => {
     onChange(next);
     latest.current = next;
-    setSliding(next);
-    setTyped(undefined);
+    number.current?.show(next);
   });
   const settle = useStableCallback(() => {
     onSettle(latest.current);
-    setSliding(undefined);
+    number.current?.show();
+    countSettling();
     haptic('tick');
   });
-  const jumpTo = (next: number) => {
+  const { begin, lift, isHeld } = useHold({ disabled, onEnd: settle });
+  const slide = useStableCallback((next: number) => {
+    if (isHeld()) pass(next);
+  });
+  const jumpTo = useStableCallback((next: number) => {
     if (disabled) return;
-    slide(clamp(next, min, max));
+    pass(clamp(next, range.min, range.max));
     settle();
-  };
-  const submit = () => {
-    if (!typed) return;
-    const result = v.safeParse(integerSchema(range), typed.text);
-    if (result.success) jumpTo(result.output);
-    else setTyped({ ...typed, error: unpackMessage(result.issues[0].message) });
-  };
-  const spokenStep = Math.ceil((max - min) / SPOKEN_STEPS);
+  });
+  const stepBy = useStableCallback((amount: number) => jumpTo(latest.current + amount));
+
+  // Also after each settling, since the owner may have kept its value as it was.
+  useEffect(() => {
+    if (isHeld()) return;
+    latest.current = value;
+    followsFinger.set(false);
+    position.set(value);
+  }, [value, settledCount, isHeld, position, followsFinger]);
+
+  const grab = useStableCallback(() => {
+    begin();
+    // The effect above may have run while word of this grab was on its way from the UI thread.
+    followsFinger.set(true);
+  });
+
+  const stepButton = (way: 'decrease' | 'increase') => (
+    <GestureButton
+      actsOn="lift"
+      label={t(`controls.${way}`, { name: label })}
+      disabled={disabled}
+      onPress={() => stepBy(way === 'increase' ? 1 : -1)}
+      style={styles.step}
+    >
+      <Icon glyph={way === 'increase' ? icons.add : icons.remove} size={22} color="text" />
+    </GestureButton>
+  );
+  const leading = (
+    <>
+      <Column gap="none" fill>
+        <Text variant="cardTitle">{label}</Text>
+        {hint ? (
+          <Text variant="caption" color="secondaryText">
+            {hint}
+          </Text>
+        ) : null}
+      </Column>
+      {accessory}
+    </>
+  );
 
   return (
     <Column gap="xs">
-      <Row>
-        <Text variant="cardTitle" style={styles.fill}>
-          {label}
-        </Text>
-        {accessory}
-        <Input
-          label={t('controls.exactValue', { name: label })}
-          kind={min < 0 ? 'signedNumber' : 'number'}
-          value={typed?.text ?? formatNumber(shown)}
-          invalid={Boolean(typed?.error)}
-          readOnly={disabled}
-          aria-disabled={disabled}
-          selectTextOnFocus
-          returnKeyType="done"
-          onChangeText={(text) => setTyped({ text })}
-          onBlur={submit}
-          style={[styles.number, disabled && styles.disabled]}
-        />
-        {unit ? <Text color="secondaryText">{unit}</Text> : null}
-      </Row>
-      <FieldError message={typed?.error && t(typed.error.key, typed.error.params)} />
+      <SliderNumber ref={number} {...{ label, range, value, disabled, unit, leading }} onEnter={jumpTo} />
+      {children}
       <Direction direction="ltr" style={styles.trackRow}>
-        <IconButton
-          kind="outline"
-          icon={icons.remove}
-          label={t('controls.decrease', { name: label })}
-          disabled={disabled}
-          onPress={() => jumpTo(shown - 1)}
-        />
+        {stepButton('decrease')}
         <View
-          accessible
-          role="slider"
+          {...sliderAccess({ range, stepBy })}
           aria-label={label}
           aria-disabled={disabled}
-          aria-valuemin={min}
-          aria-valuemax={max}
-          aria-valuenow={shown}
-          aria-valuetext={formatNumber(shown) + (unit ?? '')}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            jumpTo(shown + (nativeEvent.actionName === 'increment' ? spokenStep : -spokenStep))
-          }
+          aria-valuemin={range.min}
+          aria-valuemax={range.max}
+          aria-valuenow={value}
+          aria-valuetext={formatNumber(value) + (unit ?? '')}
           style={styles.fill}
         >
           <SliderTrack
-            position={position}
-            min={min}
-            max={max}
-            disabled={disabled}
+            {...{ position, followsFinger, disabled }}
+            min={range.min}
+            max={range.max}
+            onGrab={grab}
             onSlide={slide}
-            onSettle={settle}
+            onLift={lift}
           />
         </View>
-        <IconButton
-          kind="outline"
-          icon={icons.add}
-          label={t('controls.increase', { name: label })}
-          disabled={disabled}
-          onPress={() => jumpTo(shown + 1)}
-        />
+        {stepButton('increase')}
       </Direction>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
-  number: { width: 76, paddingHorizontal: space.xs, textAlign: 'center' },
-  disabled: { opacity: DISABLED_OPACITY },
+  step: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   trackRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-});
+}));

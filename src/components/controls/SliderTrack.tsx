@@ -14,42 +14,53 @@ const INTENT_DISTANCE = 8;
 
 interface SliderTrackProps {
   position: SharedValue<number>;
+  /** Turns false when a drag is ended with the finger still down. */
+  followsFinger: SharedValue<boolean>;
   min: number;
   max: number;
   disabled: boolean;
+  onGrab(): void;
   onSlide(value: number): void;
-  onSettle(): void;
+  onLift(): void;
 }
 
 export const SliderTrack = memo(function SliderTrack(props: SliderTrackProps) {
-  const { position, min, max, disabled, onSlide, onSettle } = props;
+  const { position, followsFinger, min, max, disabled, onGrab, onSlide, onLift } = props;
   const styles = useStyles();
   const travel = useSharedValue(0);
 
   const gesture = useMemo(() => {
-    const slideTo = ({ x }: { x: number }) => {
+    const valueAt = (x: number) => {
       'worklet';
-      const value = Math.round(
-        clamp(rescale(x - THUMB / 2, { min: 0, max: travel.get() }, { min, max }), min, max),
-      );
-      if (value === position.get()) return;
+      return Math.round(clamp(rescale(x - THUMB / 2, { min: 0, max: travel.get() }, { min, max }), min, max));
+    };
+    const slideTo = (value: number) => {
+      'worklet';
       scheduleOnRN(onSlide, value);
       position.set(value);
+    };
+    const grab = ({ x }: { x: number }) => {
+      'worklet';
+      scheduleOnRN(onGrab);
+      followsFinger.set(true);
+      slideTo(valueAt(x));
     };
     const drag = Gesture.Pan()
       .enabled(!disabled)
       .activeOffsetX([-INTENT_DISTANCE, INTENT_DISTANCE])
       .failOffsetY([-INTENT_DISTANCE, INTENT_DISTANCE])
-      .onStart(slideTo)
-      .onUpdate(slideTo)
-      .onEnd(() => scheduleOnRN(onSettle));
+      .onStart(grab)
+      .onUpdate(({ x }) => {
+        if (followsFinger.get() && valueAt(x) !== position.get()) slideTo(valueAt(x));
+      })
+      .onEnd(() => scheduleOnRN(onLift));
     const tap = Gesture.Tap()
       .enabled(!disabled)
       .maxDistance(INTENT_DISTANCE)
-      .onStart(slideTo)
-      .onEnd(() => scheduleOnRN(onSettle));
+      .onStart(grab)
+      .onEnd(() => scheduleOnRN(onLift));
     return Gesture.Race(drag, tap);
-  }, [disabled, min, max, onSlide, onSettle, position, travel]);
+  }, [disabled, min, max, onGrab, onSlide, onLift, position, followsFinger, travel]);
 
   const follow = useAnimatedStyle(() => ({
     transform: [

@@ -1,16 +1,17 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useHold } from '@/hooks/useHold';
+import { useT } from '@/hooks/useLocale';
 import { useStableCallback } from '@/hooks/useStableCallback';
-import { themedStyles } from '@/hooks/useTheme';
+import { withinDish } from '@/lib/controls/stick';
 import { DISABLED_OPACITY, motion, radius } from '@/theme/theme';
-
-const DISH = 158;
-const KNOB_SHARE = 62 / DISH;
+import { stickAccess } from './access/access';
+import { holdGesture } from './holdGesture';
+import { Dish, DISH, Knob, KNOB, RimArc } from './StickArt';
 
 interface StickProps {
   /** Read out by screen readers. */
@@ -23,62 +24,97 @@ interface StickProps {
   testID?: string;
 }
 
+function backToCentre() {
+  'worklet';
+  return withTiming({ x: 0, y: 0 }, { duration: motion.stickReturnMs });
+}
+
+/** A push counts from where the finger landed, so touching down causes no jump. */
 export function Stick({ label, disabled, onMove, onRelease, size = DISH, testID }: StickProps) {
-  const styles = useStyles();
+  const t = useT();
   const haptic = useHaptics();
   const push = useSharedValue({ x: 0, y: 0 });
-  const knob = size * KNOB_SHARE;
+  const followsFinger = useSharedValue(false);
+  const knob = (size * KNOB) / DISH;
   const reach = (size - knob) / 2;
-  const { begin, lift, isHeld } = useHold({ disabled, onBegin: () => haptic('press'), onEnd: onRelease });
+
+  const { begin, lift, isHeld } = useHold({
+    disabled,
+    onBegin: () => haptic('press'),
+    onEnd(how) {
+      onRelease();
+      if (how === 'lifted') return;
+      followsFinger.set(false);
+      push.set(backToCentre());
+    },
+  });
   const move = useStableCallback((x: number, y: number) => {
     if (isHeld()) onMove(x, y);
   });
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .enabled(!disabled)
-        .minDistance(0)
-        .onBegin(() => scheduleOnRN(begin))
-        .onUpdate(({ translationX, translationY }) => {
-          const length = Math.max(reach, Math.hypot(translationX, translationY));
-          push.set({ x: translationX / length, y: translationY / length });
-          scheduleOnRN(move, translationX / length, -translationY / length);
-        })
-        .onFinalize(() => {
-          scheduleOnRN(lift);
-          push.set(withTiming({ x: 0, y: 0 }, { duration: motion.stickReturnMs }));
-        }),
-    [disabled, begin, lift, move, push, reach],
-  );
+
+  const gesture = useMemo(() => {
+    const down = () => {
+      'worklet';
+      scheduleOnRN(begin);
+      followsFinger.set(true);
+    };
+    const up = () => {
+      'worklet';
+      scheduleOnRN(lift);
+      followsFinger.set(false);
+      push.set(backToCentre());
+    };
+    return holdGesture(disabled, down, up).onUpdate(({ translationX, translationY }) => {
+      'worklet';
+      if (!followsFinger.get()) return;
+      const next = withinDish(translationX / reach, -translationY / reach);
+      scheduleOnRN(move, next.x, next.y);
+      push.set(next);
+    });
+  }, [disabled, begin, lift, move, push, followsFinger, reach]);
+
+  function pushToward(x: number, y: number) {
+    if (disabled) return;
+    const next = withinDish(x, y);
+    if (x === 0 && y === 0) lift();
+    else begin();
+    move(next.x, next.y);
+    push.set(withTiming(next, { duration: motion.stickReturnMs }));
+  }
+
   const follow = useAnimatedStyle(() => ({
-    transform: [{ translateX: push.get().x * reach }, { translateY: push.get().y * reach }],
+    transform: [{ translateX: push.get().x * reach }, { translateY: -push.get().y * reach }],
+  }));
+  const point = useAnimatedStyle(() => ({
+    opacity: Math.hypot(push.get().x, push.get().y),
+    transform: [{ rotate: `${Math.atan2(push.get().x, push.get().y).toFixed(3)}rad` }],
   }));
 
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="group"
+        {...stickAccess({ pushToward, nameOf: (way) => t(`controls.stick.${way}`) })}
         aria-label={label}
         aria-disabled={disabled}
         testID={testID}
         style={[styles.dish, { width: size, height: size }, disabled && styles.disabled]}
       >
-        <Animated.View style={[styles.knob, { width: knob, height: knob }, follow]} />
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.art]}>
+          <Dish />
+          <Animated.View style={[StyleSheet.absoluteFill, point]}>
+            <RimArc />
+          </Animated.View>
+          <Animated.View testID="stick-knob" style={[{ width: knob, height: knob }, follow]}>
+            <Knob />
+          </Animated.View>
+        </View>
       </View>
     </GestureDetector>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  dish: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.raised,
-  },
-  knob: { borderRadius: radius.round, backgroundColor: colors.primary },
+const styles = StyleSheet.create({
+  dish: { borderRadius: radius.round },
+  art: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   disabled: { opacity: DISABLED_OPACITY },
-}));
+});

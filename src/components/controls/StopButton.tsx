@@ -1,7 +1,13 @@
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { icons } from '@/components/ui/icons';
+import { Text } from '@/components/ui/Text';
+import { useHaptics } from '@/hooks/useHaptics';
+import { endEveryHold } from '@/hooks/useHold';
 import { useT } from '@/hooks/useLocale';
+import { themedStyles } from '@/hooks/useTheme';
+import { space } from '@/theme/theme';
+import { GestureButton } from './GestureButton';
 
 interface StopButtonProps {
   onPress(): void;
@@ -9,7 +15,39 @@ interface StopButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function StopButton(props: StopButtonProps) {
+/** Acts on touch down, and also ends whatever the other fingers hold. */
+export function StopButton({ onPress, disabled = false, style }: StopButtonProps) {
   const t = useT();
-  return <Button {...props} kind="danger" icon={icons.stop} label={t('common.stop')} />;
+  const styles = useStyles();
+  const haptic = useHaptics();
+  const stop = () => {
+    onPress();
+    endEveryHold();
+    haptic('warning');
+  };
+  return (
+    <GestureButton
+      actsOn="touch"
+      label={t('common.stop')}
+      disabled={disabled}
+      onPress={stop}
+      style={[styles.button, style]}
+    >
+      <Icon glyph={icons.stop} color="onPrimary" />
+      <Text variant="cardTitle" color="onPrimary" centered style={styles.label}>
+        {t('common.stop')}
+      </Text>
+    </GestureButton>
+  );
 }
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.card,
+    paddingVertical: space.xs,
+    backgroundColor: colors.dangerFill,
+  },
+  label: { flexShrink: 1 },
+}));
