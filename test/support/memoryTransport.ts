@@ -3,6 +3,11 @@ import { BaseTransport } from '@/lib/link/transport';
 
 const pause = (ms) => (ms > 0 ? new Promise((resolve) => setTimeout(resolve, ms)) : undefined);
 
+async function suffer(fault) {
+  if (fault === 'silence') await new Promise(() => {});
+  if (fault) throw new LinkError(fault);
+}
+
 /** A board in memory, for unit tests. */
 export class MemoryTransport extends BaseTransport {
   kind = 'ws';
@@ -11,10 +16,11 @@ export class MemoryTransport extends BaseTransport {
   writeMs = 0;
   /** A `LinkErrorCode` to refuse the connection with, or `silence` never to answer. */
   connectFault = undefined;
+  /** For the next writes in turn: a `LinkErrorCode` to fail with, or `silence` to hang. */
+  writeFaults = [];
 
-  async open() {
-    if (this.connectFault === 'silence') await new Promise(() => {});
-    if (this.connectFault) throw new LinkError(this.connectFault);
+  open() {
+    return suffer(this.connectFault);
   }
 
   close() {
@@ -23,6 +29,7 @@ export class MemoryTransport extends BaseTransport {
 
   async write(line) {
     await pause(this.writeMs);
+    if (this.writeFaults.length > 0) await suffer(this.writeFaults.shift());
     this.throwIfClosed();
     this.written.push(line.trimEnd());
   }

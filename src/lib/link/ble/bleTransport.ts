@@ -16,11 +16,13 @@ const MAX_CHUNK_BYTES = 512;
 const ATT_HEADER_BYTES = 3;
 const WANTED_MTU = 247;
 const HIGH_PRIORITY = 1;
-const NOTIFY_SWITCH_DESCRIPTOR = '00002902-0000-1000-8000-00805f9b34fb';
+const NOTIFY_SWITCH = '00002902-0000-1000-8000-00805f9b34fb';
 /** A few connection intervals: time for what either radio has queued to cross. */
 const AIR_TIME_MS = 150;
 
 const encoder = new TextEncoder();
+/** Boards that left an MTU request unanswered, which blocks Android's radio queue for half a minute. */
+const deafToMtu = new Set<string>();
 
 export class BleTransport extends BaseTransport {
   readonly kind = 'ble';
@@ -132,9 +134,11 @@ export class BleTransport extends BaseTransport {
     );
     this.throwIfClosed();
     // Serial bridges stay at the smallest MTU, and some hang when asked for more.
-    if (isSerialBridge) return;
+    if (isSerialBridge || deafToMtu.has(this.id)) return;
     // The MTU of the connect result is stale; only this answer holds the agreed one.
-    const agreed = await bestEffort(manager.requestMTUForDevice(this.id, WANTED_MTU), OPTIONAL_STEP_LIMIT_MS);
+    const answer = manager.requestMTUForDevice(this.id, WANTED_MTU).catch(() => null);
+    const agreed = await bestEffort(answer, OPTIONAL_STEP_LIMIT_MS);
+    if (agreed === undefined) deafToMtu.add(this.id);
     if (agreed) this.packetBytes = clamp(agreed.mtu - ATT_HEADER_BYTES, MIN_CHUNK_BYTES, MAX_CHUNK_BYTES);
   }
 
@@ -161,11 +165,9 @@ export class BleTransport extends BaseTransport {
       }),
     );
     // The library never says when notifications are on. Requests are answered in order, so this one does.
-    await bestEffort(
-      manager.readDescriptorForDevice(this.id, notify.serviceUUID, notify.uuid, NOTIFY_SWITCH_DESCRIPTOR),
-      OPTIONAL_STEP_LIMIT_MS,
-    );
-    this.throwIfClosed();
+    const answer = manager.readDescriptorForDevice(this.id, notify.serviceUUID, notify.uuid, NOTIFY_SWITCH);
+    // Many sketches lack the descriptor, and notify all the same.
+    await this.step(answer.catch(() => undefined));
     // The rest of a line that the board had already begun arrives within this time.
     await pause(AIR_TIME_MS);
     this.reader.caughtUp();
