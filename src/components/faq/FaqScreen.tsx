@@ -41,7 +41,7 @@ function Question({ topic, startsOpen }: { topic: FaqTopic; startsOpen: boolean 
       {isOpen && (
         <Column testID="faq-answer" style={styles.answer}>
           {paragraphs.map((paragraph) => (
-            <Text key={paragraph} selectable color="secondaryText">
+            <Text key={paragraph} selectable>
               {paragraph}
             </Text>
           ))}

@@ -1,7 +1,8 @@
 import { use, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
-import { Card, CardHeader, Divider } from '@/components/ui/Card';
+import { Card, Divider } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { icons } from '@/components/ui/icons';
 import { ScrollRefContext } from '@/components/ui/scrollRef';
 import { SortableList } from '@/components/ui/SortableList';
@@ -35,12 +36,14 @@ export function EditGrid({
       onReorder={actions.reorder}
       renderItem={(widget, handle) => (
         <Card testID="widget-card" style={styles.card}>
-          <Column style={styles.summary}>
-            <CardHeader
-              icon={WIDGET_ICONS[widget.type]}
-              title={widget.label}
-              subtitle={t(`panels.types.${widget.type}`)}
-            />
+          <Column gap="xs" style={styles.summary}>
+            <Row gap="xs">
+              <Icon glyph={WIDGET_ICONS[widget.type]} size={18} />
+              <Text variant="caption" color="secondaryText" style={styles.type}>
+                {t(`panels.types.${widget.type}`)}
+              </Text>
+            </Row>
+            <Text variant="cardTitle">{widget.label}</Text>
             <Text variant="monoSmall" color="secondaryText" numberOfLines={1} style={styles.wire}>
               {widget.type === 'label' ? (widget.sensorKey ?? '–') : widget.cmd}
             </Text>
@@ -81,5 +84,6 @@ function useScrollToAdded(widgets: Widget[]): void {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   summary: { padding: space.gap },
+  type: { flex: 1 },
   wire: { writingDirection: 'ltr' },
 });
