@@ -1,0 +1,1 @@
+export { LightsScreen as default } from '@/components/lights/LightsScreen';

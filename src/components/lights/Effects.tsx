@@ -1,0 +1,70 @@
+import { useIsFocused } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Section } from '@/components/ui/Section';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useHaptics } from '@/hooks/useHaptics';
+import { useT } from '@/hooks/useLocale';
+import { themedStyles } from '@/hooks/useTheme';
+import { colourOf, tintOf } from '@/lib/lights/colour';
+import { EFFECTS, type Effect, type Light } from '@/lib/lights/light';
+import { radius, space } from '@/theme/theme';
+import { EffectPreview } from './EffectPreview';
+
+interface EffectsProps extends Pick<Light, 'colour' | 'effect'> {
+  disabled: boolean;
+  onPick(effect: Effect): void;
+}
+
+export function Effects({ colour, effect: chosen, disabled, onPick }: EffectsProps) {
+  const t = useT();
+  const styles = useStyles();
+  const haptic = useHaptics();
+  const isFocused = useIsFocused();
+  const isMoving = !useReducedMotion() && isFocused;
+  // A dim colour would not show on the strip.
+  const bright = colourOf(tintOf(colour));
+  const pick = (effect: Effect) => {
+    onPick(effect);
+    haptic('tick');
+  };
+
+  return (
+    <Section title={t('lights.effects.title')}>
+      <Row role="radiogroup" aria-label={t('lights.effects.title')} gap="gap" align="stretch" wrap>
+        {EFFECTS.map((effect) => (
+          <Touchable
+            key={effect}
+            role="radio"
+            aria-checked={effect === chosen}
+            disabled={disabled}
+            onPress={() => pick(effect)}
+            style={[styles.tile, effect === chosen && styles.chosen]}
+          >
+            <EffectPreview effect={effect} colour={bright} isMoving={isMoving} />
+            <Text variant="label" color={effect === chosen ? 'primaryText' : 'text'} centered>
+              {t(`lights.effects.${effect}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
+    </Section>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingTop: space.gap,
+    padding: space.sm,
+    borderRadius: radius.tile,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  chosen: { borderColor: colors.icon, backgroundColor: colors.primaryWash },
+}));
