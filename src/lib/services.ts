@@ -2,6 +2,7 @@ import type { Radio } from './link/ble/radio';
 import type { Network } from './link/wifi/network';
 import type { SecretStore } from './storage/tokenKeeper';
 import type { KeyValueStorage } from './storage/topic';
+import type { Speech } from './voice/speech';
 
 export type HapticKind = 'press' | 'tick' | 'success' | 'warning';
 
@@ -29,6 +30,7 @@ export interface Services {
   secrets: SecretStore;
   radio: Radio;
   network: Network;
+  speech: Speech;
   haptics: Haptics;
   lifecycle: Lifecycle;
   systemSettings: SystemSettings;

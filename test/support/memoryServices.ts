@@ -1,6 +1,8 @@
 import { createNanoEvents } from 'nanoevents';
+import { createSpeech } from '@/platform/speech';
 import { FakeBleManager } from '../../dev/ble/fakeBleManager';
 import { createEsp32 } from '../../dev/ble/fakePeripheral';
+import { FakeSpeechModule } from '../../dev/speech/fakeSpeechModule';
 
 /** A phone in memory with one BLE board nearby, for `openApp` in unit tests. */
 export function memoryServices(stored = {}) {
@@ -8,6 +10,7 @@ export function memoryServices(stored = {}) {
   const secretValues = new Map();
   const board = createEsp32();
   const manager = new FakeBleManager([board]);
+  const speech = new FakeSpeechModule();
   const events = createNanoEvents();
   const services = {
     storage: {
@@ -22,9 +25,17 @@ export function memoryServices(stored = {}) {
       remove: async (key) => void secretValues.delete(key),
     },
     radio: { open: async () => manager },
+    speech: createSpeech(speech, { os: 'android', locales: () => [] }),
     haptics: { play() {} },
     lifecycle: { onActiveChange: (listener) => events.on('active', listener) },
     systemSettings: { promptsForLocalNetwork: false },
   };
-  return { services, values, secretValues, board, setActive: (isActive) => events.emit('active', isActive) };
+  return {
+    services,
+    values,
+    secretValues,
+    board,
+    speech,
+    setActive: (isActive) => events.emit('active', isActive),
+  };
 }
