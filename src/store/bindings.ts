@@ -1,17 +1,9 @@
 import * as v from 'valibot';
-import { integerSchema, rangeSchema } from '@/lib/text/fields';
-import type { Binding, BoundControl } from '@/lib/wire/bindings';
-import { commandSchema, optionalCommandSchema } from '@/lib/wire/command';
+import { bindingEntries, isSameBinding } from '@/lib/wire/bindingForm';
+import { defaultBinding, type Binding, type BoundControl, type PartOf } from '@/lib/wire/bindings';
 import type { StoreContext } from './context';
 
-const overrideSchema = v.object({
-  controlId: v.string(),
-  button: v.string(),
-  command: commandSchema,
-  range: v.optional(rangeSchema({ min: -99_999, max: 99_999 })),
-  release: v.optional(optionalCommandSchema),
-  repeatMs: v.optional(integerSchema({ min: 0, max: 5000 })),
-});
+const overrideSchema = v.object({ controlId: v.string(), button: v.string(), ...bindingEntries });
 
 export async function openBindings({ vault }: StoreContext) {
   const store = await vault.open({
@@ -23,11 +15,20 @@ export async function openBindings({ vault }: StoreContext) {
 
   return Object.assign(store, {
     /** Without a binding, the part returns to its default. */
-    set(controlId: BoundControl, button: string, binding?: Binding): void {
+    set(controlId: BoundControl, button: PartOf<BoundControl>, binding?: Binding): void {
       const others = store
         .getState()
         .overrides.filter((item) => item.controlId !== controlId || item.button !== button);
-      store.setState({ overrides: binding ? [...others, { controlId, button, ...binding }] : others });
+      const isCustom = binding && !isSameBinding(binding, defaultBinding(controlId, button));
+      store.setState({ overrides: isCustom ? [...others, { controlId, button, ...binding }] : others });
+    },
+
+    /** Returns a function that undoes it. */
+    resetAll(control: BoundControl): () => void {
+      const others = () => store.getState().overrides.filter(({ controlId }) => controlId !== control);
+      const removed = store.getState().overrides.filter(({ controlId }) => controlId === control);
+      store.setState({ overrides: others() });
+      return () => store.setState({ overrides: [...others(), ...removed] });
     },
   });
 }

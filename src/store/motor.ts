@@ -1,6 +1,69 @@
 import * as v from 'valibot';
+import { MotorDrive, type MotorDirection } from '@/lib/controls/motorDrive';
+import { newServo, servoSchema, withinLimits, type Servo, type ServoId } from '@/lib/controls/servo';
+import type { Bindings } from '@/lib/wire/bindings';
 import type { StoreContext } from './context';
+import { listActions } from './listActions';
 
-export function openMotor({ vault }: StoreContext) {
-  return vault.open({ name: 'motor', version: 1, schema: v.object({}), defaults: {} });
+interface LiveMotor extends Pick<MotorDrive, 'speed' | 'direction'> {
+  /** What this connection's board has been told. */
+  sentAngles: Partial<Record<ServoId, number>>;
+}
+
+const servosSchema = v.pipe(
+  v.array(servoSchema),
+  v.checkItems((servo, index, all) => all.findIndex(({ id }) => id === servo.id) === index),
+  v.nonEmpty(),
+);
+
+export async function openMotor({ vault, link, notices }: StoreContext) {
+  const live: LiveMotor = { sentAngles: {} };
+  const store = await vault.open(
+    {
+      name: 'motor',
+      version: 1,
+      schema: v.object({ servos: servosSchema }),
+      defaults: { servos: [newServo('servo1')] },
+    },
+    live,
+  );
+  const drive = new MotorDrive(link);
+  const showDrive = () => store.setState({ speed: drive.speed, direction: drive.direction });
+  const servos = listActions<Servo>(
+    () => store.getState().servos,
+    (items) => store.setState({ servos: items.map(withinLimits).sort((a, b) => (a.id < b.id ? -1 : 1)) }),
+  );
+
+  link.events.on('rest', (reason) => {
+    if (reason === 'inactive' && drive.speed !== undefined)
+      notices.show({ tone: 'info', key: 'motor.stoppedForSafety' });
+    if (reason === 'disconnected') {
+      drive.direction = undefined;
+      store.setState({ sentAngles: {} });
+    }
+    drive.markStopped();
+    showDrive();
+  });
+
+  return Object.assign(store, {
+    servos,
+    /** Called for each frame of a drag, so the store hears only of starting and stopping until `settleSpeed`. */
+    setSpeed(speed: number, bindings: Bindings<'motor'>): void {
+      drive.setSpeed(speed, bindings);
+      if (drive.speed === undefined || store.getState().speed === undefined) showDrive();
+    },
+    settleSpeed: showDrive,
+    setDirection(direction: MotorDirection, bindings: Bindings<'motor'>): void {
+      void drive.setDirection(direction, bindings).then(showDrive);
+      showDrive();
+    },
+    stop(bindings: Bindings<'motor'>): void {
+      drive.stop(bindings);
+      showDrive();
+    },
+    settleServo(id: ServoId, angle: number): void {
+      servos.update(id, { angle });
+      store.setState(({ sentAngles }) => ({ sentAngles: { ...sentAngles, [id]: angle } }));
+    },
+  });
 }

@@ -1,74 +1,86 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { HoldPad } from '@/components/controls/HoldPad';
 import { ReadyControlScreen } from '@/components/controls/ReadyControlScreen';
-import { Slider } from '@/components/controls/Slider';
-import { Card } from '@/components/ui/Card';
+import { StopButton } from '@/components/controls/StopButton';
+import { HEADING_ICONS, useSteering, type Heading } from '@/components/controls/useSteering';
 import { Direction } from '@/components/ui/Direction';
 import { Icon } from '@/components/ui/Icon';
-import { icons, type Glyph } from '@/components/ui/icons';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useApp, useIsConnected } from '@/hooks/useApp';
-import { useBindings } from '@/hooks/useBindings';
-import { useT } from '@/hooks/useLocale';
-import { PadGroup } from '@/lib/controls/padGroup';
-import { BYTE_RANGE } from '@/lib/wire/bindings';
-import { space } from '@/theme/theme';
+import { useWindowShape } from '@/hooks/useLayout';
+import { radius, space } from '@/theme/theme';
+import { SpeedCard } from './SpeedCard';
+
+const OUTER_RADIUS = 56;
 
 export function CarScreen() {
-  const t = useT();
-  const { link } = useApp();
-  const disabled = !useIsConnected();
-  const bindings = useBindings('car');
-  const [pads] = useState(() => new PadGroup(link, 'car.drive'));
-  const [speed, setSpeed] = useState(200);
+  const { isLandscape } = useWindowShape();
+  const steering = useSteering('car');
 
-  const pad = (name: 'forward' | 'back' | 'left' | 'right', glyph: Glyph) => (
-    <HoldPad
-      label={t(`commands.parts.${name}`)}
-      disabled={disabled}
-      onPress={() => pads.press(name, { ...bindings[name], release: bindings.stop.command })}
-      onRelease={(how) => (how === 'lifted' ? pads.lift(name) : pads.letGo())}
-      style={styles.cell}
-    >
-      <Icon glyph={glyph} size={36} />
-      <Text variant="label">{t(`commands.parts.${name}`)}</Text>
-    </HoldPad>
+  const pad = (heading: Heading, shape?: ViewStyle) => {
+    const props = steering.pad(heading);
+    return (
+      <HoldPad {...props} style={[styles.fill, shape]}>
+        <Icon glyph={HEADING_ICONS[heading]} size={44} />
+        <Text variant="cardTitle" centered>
+          {props.label}
+        </Text>
+      </HoldPad>
+    );
+  };
+
+  // Held in both hands, the left thumb drives and the right one steers.
+  const forTwoThumbs = (
+    <Direction direction="ltr" style={styles.wide}>
+      <Column gap="gap" style={styles.throttle}>
+        {pad('forward', styles.nose)}
+        {pad('back', styles.tail)}
+      </Column>
+      <Column gap="gap" style={styles.helm}>
+        <SpeedCard />
+        <Row gap="gap" align="stretch" fill>
+          <StopButton {...steering.stop} style={styles.stop} />
+          {pad('left')}
+          {pad('right')}
+        </Row>
+      </Column>
+    </Direction>
   );
-  const gap = <View style={styles.cell} />;
+  const forOneThumb = (
+    <Column gap="md" fill>
+      <SpeedCard />
+      <Direction direction="ltr" style={styles.cross}>
+        {pad('forward', styles.nose)}
+        <Row gap="gap" align="stretch" fill>
+          {pad('left')}
+          <StopButton {...steering.stop} style={styles.stop} />
+          {pad('right')}
+        </Row>
+        {pad('back', styles.tail)}
+      </Direction>
+    </Column>
+  );
 
   return (
     <ReadyControlScreen control="car" fixed>
-      <Card>
-        <Slider
-          label={t('commands.parts.speed')}
-          range={BYTE_RANGE}
-          value={speed}
-          disabled={disabled}
-          onChange={(v) => link.value('car.speed', bindings.speed.line({ v }))}
-          onSettle={setSpeed}
-        />
-      </Card>
-      <Direction direction="ltr" style={styles.cross}>
-        <Row fill align="stretch">
-          {gap}
-          {pad('forward', icons.up)}
-          {gap}
-        </Row>
-        <Row fill align="stretch">
-          {pad('left', icons.left)}
-          {gap}
-          {pad('right', icons.right)}
-        </Row>
-        <Row fill align="stretch">
-          {gap}
-          {pad('back', icons.down)}
-          {gap}
-        </Row>
-      </Direction>
+      {isLandscape ? forTwoThumbs : forOneThumb}
     </ReadyControlScreen>
   );
 }
 
-const styles = StyleSheet.create({ cross: { flex: 1, gap: space.sm }, cell: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' },
+  cross: { flex: 1, gap: space.gap },
+  wide: { flex: 1, flexDirection: 'row', gap: space.md },
+  throttle: { flex: 1 },
+  helm: { flex: 2.2 },
+  nose: { borderTopLeftRadius: OUTER_RADIUS, borderTopRightRadius: OUTER_RADIUS },
+  tail: { borderBottomLeftRadius: OUTER_RADIUS, borderBottomRightRadius: OUTER_RADIUS },
+  stop: {
+    flex: 0.7,
+    flexDirection: 'column',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.card,
+  },
+});

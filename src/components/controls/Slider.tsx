@@ -24,7 +24,7 @@ interface SliderProps {
   /** Where it stands when no finger is on it. */
   value: number;
   /** Every whole number that it passes. Send from here, and set no state: a drag calls it each frame. */
-  onChange(value: number): void;
+  onChange?(value: number): void;
   /** Where it came to rest. Store the value from here. */
   onSettle(value: number): void;
   disabled?: boolean;
@@ -62,7 +62,7 @@ export function Slider(props: PropsWithChildren<SliderProps>) {
   const [settledCount, countSettling] = useReducer((count: number) => count + 1, 0);
 
   const pass = useStableCallback((next: number) => {
-    onChange(next);
+    onChange?.(next);
     latest.current = next;
     number.current?.show(next);
   });

@@ -72,9 +72,15 @@ export interface BoundPart extends Binding {
   isCustom: boolean;
   /** The line to send. Takes numbers in the part's default range, and scales them to its own. */
   line(values?: Record<string, number>): string;
+  /** The line for a number that is already in the part's own range, as on a slider that shows what it sends. */
+  exactLine(value: number): string;
 }
 
 export type Bindings<Control extends BoundControl> = Record<PartOf<Control>, BoundPart>;
+
+export function defaultBinding(control: BoundControl, part: PartOf<BoundControl>): Binding {
+  return (DEFAULT_BINDINGS[control] as Record<typeof part, Binding>)[part];
+}
 
 export function bindPart(standard: Binding, custom?: Binding): BoundPart {
   const binding = { ...standard, ...custom };
@@ -85,7 +91,8 @@ export function bindPart(standard: Binding, custom?: Binding): BoundPart {
       binding.command,
       Object.fromEntries(Object.entries(values).map(([name, value]) => [name, scale(value)])),
     );
-  return { ...binding, isCustom: custom !== undefined, line };
+  const exactLine = (v: number) => fillTemplate(binding.command, { v });
+  return { ...binding, isCustom: custom !== undefined, line, exactLine };
 }
 
 export function resolveBindings<Control extends BoundControl>(

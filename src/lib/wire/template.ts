@@ -12,7 +12,7 @@ export function fillTemplate(template: string, values: Readonly<Record<string, n
   });
 }
 
-function placeholdersIn(template: string): string[] {
+export function placeholdersIn(template: string): string[] {
   return Array.from(template.matchAll(PLACEHOLDER), ([, name = '']) => name.toLowerCase());
 }
 

@@ -1,0 +1,1 @@
+export { GamepadScreen as default } from '@/components/gamepad/GamepadScreen';

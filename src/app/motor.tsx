@@ -1,0 +1,1 @@
+export { MotorScreen as default } from '@/components/motor/MotorScreen';
