@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createBatch } from '@/lib/batch';
 import type { Link } from '@/lib/link/link';
-import { Runner, type Run, type RunEnd } from '@/lib/run/runner';
+import { Runner, type Run, type RunEnd, type RunPlan } from '@/lib/run/runner';
 import type { Notices } from './notices';
 
 const SHOW_INTERVAL_MS = 50;
@@ -28,3 +28,8 @@ export function createRuns(link: Link, notices: Notices) {
 }
 
 export type Runs = ReturnType<typeof createRuns>;
+
+/** The step or pose that `source` is at, for as long as it runs. */
+export function currentStepId({ run }: { run?: Run }, source: RunPlan['source']): string | undefined {
+  return run?.plan.source === source && !run.end ? run.stepId : undefined;
+}

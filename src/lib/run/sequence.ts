@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { idSchema } from '../ids';
+import { idSchema, newId } from '../ids';
 import { integerSchema, nameSchema } from '../text/fields';
 import { commandSchema, optionalCommandSchema } from '../wire/command';
 
@@ -7,6 +7,7 @@ export const MAX_STEPS = 200;
 export const MAX_REPEAT = 9999;
 /** As a number of rounds: until it is stopped. */
 export const LOOP = 0;
+const FIRST_WAIT_MS = 500;
 
 export const waitSchema = integerSchema({ min: 0, max: 600_000 });
 
@@ -25,3 +26,12 @@ export const sequenceSchema = v.object({
 
 export type Step = v.InferOutput<typeof stepSchema>;
 export type Sequence = v.InferOutput<typeof sequenceSchema>;
+
+export function newSequence(): Sequence {
+  return { id: newId(), name: '', steps: [], repeat: 1, autoStop: true, stopCommand: '' };
+}
+
+/** It starts with the wait of the step before it. */
+export function newStep(previous?: Step): Step {
+  return { id: newId(), command: '', waitMs: previous?.waitMs ?? FIRST_WAIT_MS };
+}

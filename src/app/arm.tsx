@@ -1,0 +1,1 @@
+export { ArmScreen as default } from '@/components/arm/ArmScreen';

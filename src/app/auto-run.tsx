@@ -1,0 +1,1 @@
+export { AutoRunScreen as default } from '@/components/autoRun/AutoRunScreen';
