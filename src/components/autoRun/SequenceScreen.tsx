@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,7 +9,6 @@ import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { icons } from '@/components/ui/icons';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { goBack } from '@/components/ui/Screen';
 import { useApp, useIsConnected } from '@/hooks/useApp';
 import { useT } from '@/hooks/useLocale';
 import { newStep, type Sequence, type Step } from '@/lib/run/sequence';
@@ -43,7 +42,7 @@ function Editor({ sequence }: { sequence: Sequence }) {
   const stopEditing = () => setEditing(undefined);
   const addStep = () => sequences.checkRoom(id) && setEditing(newStep(steps.at(-1)));
   const deleteSequence = () => {
-    goBack();
+    router.dismissTo('/auto-run');
     sequences.delete(sequence);
   };
 

@@ -15,10 +15,12 @@ const ELBOW_BEND = 65;
 const WRIST_BEND = 45;
 /** The base is drawn turning less than it does, so the arm is never seen edge on. */
 const TURN_SHOWN = 0.7;
+/** Whatever reaches below the floor is foreshortened, so the picture needs no room for it. */
+const DEPTH_SHOWN = 0.35;
 /** How flat a circle on the floor looks. */
 export const FLOOR_TILT = 0.28;
 export const FLOOR_RADIUS = 104;
-export const VIEW_BOX = '-152 -184 304 236';
+export const VIEW_BOX = '-152 -187 304 236';
 
 function radians(degrees: number): number {
   'worklet';
@@ -36,7 +38,8 @@ function trace(baseAngle: number, points: Point[]): string {
   const onScreen = points.map(([forward, up, sideways]) => {
     const x = forward * Math.cos(turn) - sideways * Math.sin(turn);
     const nearness = forward * Math.sin(turn) + sideways * Math.cos(turn);
-    return `${x.toFixed(1)} ${(nearness * FLOOR_TILT - up).toFixed(1)}`;
+    const height = up < 0 ? up * DEPTH_SHOWN : up;
+    return `${x.toFixed(1)} ${(nearness * FLOOR_TILT - height).toFixed(1)}`;
   });
   return `M${onScreen.join('L')}`;
 }

@@ -1,0 +1,75 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { LinkError } from '@/lib/link/errors';
+import { numberedPoses, pose } from '../../test/support/runData';
+import { openRunStores } from '../../test/support/runStores';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+const pass = (ms) => vi.advanceTimersByTimeAsync(ms);
+const low = pose('Low', [0, 0, 0, 0, 0, 0]);
+const high = pose('High', [180, 180, 180, 180, 180, 180]);
+
+async function setUp(poses, playback = {}) {
+  const stores = await openRunStores();
+  stores.arm.setState((state) => ({ poses, playback: { ...state.playback, ...playback } }));
+  return stores;
+}
+
+test('a limit that is set in the middle of a smooth move holds from the next line', async () => {
+  const { arm, transport } = await setUp([high], { smooth: true });
+  arm.play(high);
+  await pass(300);
+  arm.setJoint('base', { name: '', limits: { min: 0, max: 120 } });
+  await pass(5000);
+  expect(Math.max(...transport.written.map((line) => parseInt(line.slice(2))))).toBe(120);
+  expect(transport.written.at(-1)).toBe('A:120,180,180,180,180,180');
+});
+
+test('a loop skips a pose that is deleted, and finishes when none is left', async () => {
+  const { arm, runs, transport } = await setUp([low, high], { loop: true });
+  arm.playAll();
+  arm.deletePose(high);
+  await pass(1500);
+  arm.deletePose(low);
+  await pass(5000);
+  expect(transport.written).toEqual(['A:0,0,0,0,0,0', 'A:0,0,0,0,0,0']);
+  expect(runs.getState().run.end).toBe('finished');
+});
+
+test('a pose that could not be sent is not taken for the arm’s position', async () => {
+  const { arm, transport } = await setUp([low]);
+  vi.spyOn(transport, 'write').mockRejectedValueOnce(new LinkError('writeFailed'));
+  arm.play(low);
+  await pass(100);
+  arm.moveJoint('elbow', 91);
+  await pass(100);
+  expect(transport.written).toEqual(['A:90,90,91,90,90,90']);
+});
+
+test.each([
+  ['a 51st pose', 'Another', 'arm.full'],
+  ['two poses of one name', 'pose  1', 'arm.nameTaken'],
+])('undo does not make %s', async (_, name, key) => {
+  const poses = numberedPoses(50);
+  const { arm, notices } = await setUp(poses);
+  arm.deletePose(poses[0]);
+  arm.poses.put(pose(name, low.angles));
+  notices.getState().latest.undo();
+  expect(arm.getState().poses).toHaveLength(50);
+  expect(notices.getState().latest.key).toBe(key);
+});
+
+test('a damaged joint or pose costs no other', async () => {
+  const elbow = { name: '', limits: { min: 20, max: 100 } };
+  const { arm } = await openRunStores({
+    arm: {
+      joints: { base: { name: '', limits: { min: 90, max: 10 } }, elbow },
+      poses: [pose('Bad', [1, 2, 3, 4, 5, 999]), low],
+    },
+  });
+  expect(arm.getState()).toMatchObject({
+    joints: { base: { limits: { min: 0, max: 180 } }, elbow },
+    poses: [low],
+  });
+});
