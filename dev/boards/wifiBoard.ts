@@ -62,7 +62,7 @@ export class WifiBoard {
   /** Goes silent and closes nothing, as a board without power does. */
   powerOff(): void {
     this.hasPower = false;
-    for (const client of this.webSockets.clients) client.pause();
+    for (const client of this.webSockets.clients) client.removeAllListeners('message').pause();
   }
 
   powerOn(): void {
@@ -89,7 +89,6 @@ export class WifiBoard {
     const conversation = this.sketch.converse((line) => this.hasPower && client.send(`${line}\r\n`));
     client.on('error', () => client.terminate()).on('close', conversation.end);
     client.on('message', (data: Buffer) => {
-      if (!this.hasPower) return;
       this.messages.push(data.toString());
       conversation.hear(data.toString().replace(/[\r\n]+$/, ''));
     });

@@ -137,6 +137,7 @@ class Player {
   /** On a link that is alive: a dead one that is closed on purpose gives no hint that anything was lost. */
   async reconnect() {
     if (!this.board.isInRange) return;
+    await wait(0);
     await settled(this.link.disconnect());
     await wait(this.schedule.roundTripMs);
     this.link.connect(this.endpoint);
