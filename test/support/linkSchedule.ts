@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { LINK_KINDS } from './linkRig';
 import { connectedRig, settled, wait } from './linkTest';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { withFakeTime } from '../../../test/support/linkTest';
 import { PROPERTY_RUNS } from '../../../test/support/propertyRuns';

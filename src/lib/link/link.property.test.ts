@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
 import { playSchedule, schedules } from '../../../test/support/linkSchedule';
 import { withFakeTime } from '../../../test/support/linkTest';
