@@ -72,8 +72,15 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    // Release builds otherwise refuse http and ws, which is all that most boards speak.
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        // Release builds otherwise refuse http and ws, which is all that most boards speak.
+        android: { usesCleartextTraffic: true },
+        // An app built with Xcode 27 does not launch without it.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['react-native-ble-plx', { neverForLocation: true, bluetoothAlwaysPermission: permissions.bluetooth }],
     [
       'expo-speech-recognition',

@@ -23,6 +23,10 @@ describe('the generated Info.plist', () => {
     expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: true });
   });
 
+  it('uses the scene life cycle, which the iOS 27 SDK requires', () => {
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toBeDefined();
+  });
+
   it('turns to landscape', () => {
     expect(infoPlist.UISupportedInterfaceOrientations).toContain('UIInterfaceOrientationLandscapeLeft');
   });
