@@ -30,6 +30,11 @@ test('follows the user’s own commands, templates and ranges', () => {
   expect(stopFor(['go', '{"m1": 1500}', 'pump'], overrides)).toEqual(['halt', '{"m1":1000}', 'dry']);
 });
 
+test('a motor with a signed range stops at zero, not at full speed in reverse', () => {
+  const signed = { controlId: 'motor', button: 'speed', command: 'M{v}', range: { min: -255, max: 255 } };
+  expect(stopFor(['M-120'], [signed])).toEqual(['M0']);
+});
+
 test('the user’s own stop command does not displace the car’s, unless they ask for that', () => {
   expect(stopFor(['F'], [], { stopCommand: 'LED:0' })).toEqual(['S', 'LED:0']);
   expect(stopFor(['F'], [], { stopCommand: 'S' })).toEqual(['S']);

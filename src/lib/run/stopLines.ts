@@ -1,7 +1,8 @@
+import { standstill } from '../controls/speed';
 import { resolveBindings, type BindingOverride, type BoundPart } from '../wire/bindings';
 import type { Sequence } from './sequence';
 
-const AT_REST = { v: 0, x: 0, y: 0 };
+const ZEROS = { v: 0, x: 0, y: 0 };
 
 const withoutNumbers = (line: string) => line.replace(/\s/g, '').replace(/([+-]?\d+(\.\d+)?)+/g, '0');
 
@@ -17,8 +18,11 @@ function motions(overrides: readonly BindingOverride[]): { starters: BoundPart[]
       stop: stop.command,
     })),
     // The car's speed may be the same line as the motor's. A needless stop is the safer mistake.
-    { starters: [motor.speed, motor.forward, motor.reverse], stop: motor.speed.line(AT_REST) },
-    ...[leftStick, rightStick].map((stick) => ({ starters: [stick], stop: stick.line(AT_REST) })),
+    {
+      starters: [motor.speed, motor.forward, motor.reverse],
+      stop: motor.speed.exactLine(standstill(motor.speed)),
+    },
+    ...[leftStick, rightStick].map((stick) => ({ starters: [stick], stop: stick.line(ZEROS) })),
     ...[a, b, x, y].map((button) => ({ starters: [button], stop: button.release ?? '' })),
   ];
 }
@@ -31,7 +35,7 @@ export function stopLinesOf(
   const commands = steps.map(({ command }) => command);
   const patterns = commands.map(withoutNumbers);
   const isUsed = (part: BoundPart) =>
-    part.range ? patterns.includes(withoutNumbers(part.line(AT_REST))) : commands.includes(part.command);
+    part.range ? patterns.includes(withoutNumbers(part.line(ZEROS))) : commands.includes(part.command);
   const started = autoStop ? motions(overrides).filter(({ starters }) => starters.some(isUsed)) : [];
   return [...new Set([...started.map(({ stop }) => stop), stopCommand])].filter(Boolean);
 }
