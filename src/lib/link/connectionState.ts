@@ -1,6 +1,6 @@
 import { needsTheUser, type LinkErrorCode } from './errors';
 
-export const RETRY_LIMIT = 3;
+const RETRY_LIMIT = 3;
 export const RETRY_INTERVAL_MS = 2000;
 
 export interface ConnectionStatus {

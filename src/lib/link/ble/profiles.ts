@@ -1,9 +1,9 @@
 import type { Characteristic } from './radio';
 
 /** HM-10, and clones such as the AT-09 and JDY-08. Some clones notify on FFE1 and take writes on FFE2. */
-export const SERIAL_BRIDGE_SERVICE = '0000ffe0-0000-1000-8000-00805f9b34fb';
+const SERIAL_BRIDGE_SERVICE = '0000ffe0-0000-1000-8000-00805f9b34fb';
 /** ESP32 and nRF boards. The micro:bit swaps the roles of its two characteristics. */
-export const NORDIC_UART_SERVICE = '6e400001-b5a3-f393-e0a9-e50e24dcca9e';
+const NORDIC_UART_SERVICE = '6e400001-b5a3-f393-e0a9-e50e24dcca9e';
 
 /** Writing a command to these would rename the board, set its clock or start a firmware update. */
 const NOT_FOR_COMMANDS = [

@@ -3,7 +3,7 @@ import { bleCause, stateCause } from './bleErrors';
 import { poweredOn } from './poweredOn';
 import type { BleManager, Radio } from './radio';
 
-export const SCAN_DURATION_MS = 10_000;
+const SCAN_DURATION_MS = 10_000;
 const LOW_LATENCY_MODE = 2;
 
 export interface Sighting {
