@@ -123,7 +123,7 @@ test('without a board sending is greyed out, and favourites can still be edited'
     await expect(control).toBeDisabled();
   await app.button('Add this colour to favourites').click();
   await expect(app.toast).toContainText('The limit is 20 favourites.');
-  await app.button('Edit').click();
+  await app.button('Edit favourites').click();
   await app.button('Delete #FF0010').click();
   await expect(app.button('Delete #FF0010')).toBeHidden();
   await app.button('Undo').click();

@@ -20,6 +20,7 @@ import type { LightControls } from '@/store/lights';
 import { radius, size } from '@/theme/theme';
 import { ColourSheet } from './ColourSheet';
 import { ColourWheel } from './ColourWheel';
+import { Favourites } from './Favourites';
 
 /** The wheel takes every touch, so it leaves room around it to scroll by. */
 const WHEEL = { min: 220, max: 340, shareOfHeight: 0.33 };
@@ -103,6 +104,7 @@ export function ColourCard({ colour, isOn, controls, disabled }: ColourCardProps
           onSettle={settle}
         />
       </View>
+      <Favourites colour={colour} disabled={disabled} onPick={controls.setColour} />
       {isTyping && (
         <ColourSheet colour={colour} onSave={controls.setColour} onClose={() => setTyping(false)} />
       )}

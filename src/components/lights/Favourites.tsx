@@ -1,10 +1,9 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { icons, type Glyph } from '@/components/ui/icons';
-import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { useApp } from '@/hooks/useApp';
@@ -40,53 +39,51 @@ export const Favourites = memo(function Favourites({ colour, disabled, onPick }:
     onPick(id);
     haptic('tick');
   };
-  const editButton = saved.length > 0 && (
-    <Button
-      kind="plain"
-      label={t(isEditing ? 'common.done' : 'common.edit')}
-      onPress={() => setEditing(!isEditing)}
+  const deletable = ({ id }: { id: string }) => (
+    <Swatch
+      key={id}
+      colour={id}
+      mark={icons.close}
+      aria-label={t('common.deleteNamed', { name: id })}
+      onPress={() => lights.removeFavourite(id)}
+    />
+  );
+  const pickable = ({ id, name }: { id: string; name: string }) => (
+    <Swatch
+      key={id}
+      colour={id}
+      mark={id === colour ? icons.check : undefined}
+      role="radio"
+      aria-label={name}
+      aria-checked={id === colour}
+      disabled={disabled}
+      onPress={() => pick(id)}
     />
   );
 
   return (
-    <Section title={t('lights.favourites.title')} action={editButton}>
-      {isEditing ? (
-        <Row wrap>
-          {saved.map(({ id }) => (
-            <Swatch
-              key={id}
-              colour={id}
-              mark={icons.close}
-              aria-label={t('common.deleteNamed', { name: id })}
-              onPress={() => lights.removeFavourite(id)}
-            />
-          ))}
-        </Row>
-      ) : (
-        <Row wrap>
-          {choices.map(({ id, name }) => (
-            <Swatch
-              key={id}
-              colour={id}
-              mark={id === colour ? icons.check : undefined}
-              role="radio"
-              aria-label={name}
-              aria-checked={id === colour}
-              disabled={disabled}
-              onPress={() => pick(id)}
-            />
-          ))}
-          <Touchable
-            aria-label={t('lights.favourites.add')}
-            disabled={choices.some(({ id }) => id === colour)}
-            onPress={() => lights.addFavourite(colour)}
-            style={[styles.swatch, styles.add]}
-          >
-            <Icon glyph={icons.add} />
-          </Touchable>
-        </Row>
+    <Row role="group" aria-label={t('lights.favourites.title')} justify="center" wrap>
+      {isEditing ? saved.map(deletable) : choices.map(pickable)}
+      {!isEditing && (
+        <IconButton
+          icon={icons.add}
+          color="icon"
+          label={t('lights.favourites.add')}
+          disabled={choices.some(({ id }) => id === colour)}
+          onPress={() => lights.addFavourite(colour)}
+          style={[styles.swatch, styles.add]}
+        />
       )}
-    </Section>
+      {saved.length > 0 && (
+        <IconButton
+          kind={isEditing ? 'primary' : 'outline'}
+          icon={isEditing ? icons.check : icons.edit}
+          label={t(isEditing ? 'common.done' : 'lights.favourites.edit')}
+          onPress={() => setEditing(!isEditing)}
+          style={styles.swatch}
+        />
+      )}
+    </Row>
   );
 });
 
@@ -110,7 +107,7 @@ const useStyles = themedStyles((colors) => ({
     height: size.target,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.tile,
+    borderRadius: radius.round,
     borderWidth: 1,
     borderColor: colors.border,
   },

@@ -12,7 +12,6 @@ import { BYTE_RANGE } from '@/lib/wire/bindings';
 import { shownLight } from '@/store/lights';
 import { ColourCard } from './ColourCard';
 import { Effects } from './Effects';
-import { Favourites } from './Favourites';
 
 export function LightsScreen() {
   return (
@@ -42,7 +41,6 @@ function LightPanel() {
           onSettle={controls.settleBrightness}
         />
       </Card>
-      <Favourites colour={colour} disabled={disabled} onPick={controls.setColour} />
       <Effects colour={colour} effect={effect} disabled={disabled} onPick={controls.setEffect} />
     </TwoPanes>
   );
