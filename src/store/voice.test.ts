@@ -28,6 +28,16 @@ test('a language that only seems installed leads to the question, and not to the
   expect(speech.starts.map((start) => start.requiresOnDeviceRecognition)).toEqual([true]);
 });
 
+test('a device that failed once is tried again on return to the screen', async () => {
+  const { voice, speech } = await startVoice();
+  speech.fail('network');
+  await settle();
+  expect(voice.getState().recogniser.isOnDevice).toBe(false);
+  voice.session.reset();
+  await voice.session.check(ENGLISH);
+  expect(voice.getState().recogniser.isOnDevice).toBe(true);
+});
+
 test('with consent the device is still tried first, and the service after it', async () => {
   const { speech } = await startVoice({}, true);
   speech.fail('language-not-supported');

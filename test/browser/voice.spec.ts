@@ -61,7 +61,7 @@ test('the transcript is live, and only the first final result sends', async ({ a
   await expect(verdict(page)).toHaveText(/Sent“lamp off”0$/);
   await listen({ app, page });
   await speech(page, 'hear', 'forward');
-  await app.button('Stop listening').click();
+  await app.button('Finish listening').click();
   await expectReceived(board, ['0', 'F']);
 });
 

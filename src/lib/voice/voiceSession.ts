@@ -6,8 +6,13 @@ import type { Listening, Recogniser, Speech, SpeechProblem } from './speech';
 
 /** The microphone closes after this long, even if the recogniser would listen on. */
 export const MAX_LISTEN_MS = 15_000;
-/** How a recogniser on the device fails when its language turns out not to be installed. */
-const UNUSABLE: readonly SpeechProblem[] = ['noRecogniser', 'unsupportedLanguage'];
+/** How a recogniser on the device fails when it turns out to need the maker's service after all. */
+const UNUSABLE: readonly SpeechProblem[] = [
+  'noRecogniser',
+  'unsupportedLanguage',
+  'network',
+  'permissionDenied',
+];
 
 export interface VoiceState {
   phase: 'idle' | 'askingConsent' | 'starting' | 'listening' | 'finishing';
@@ -66,6 +71,8 @@ export class VoiceSession {
   /** Finds out whether the microphone can be used, with no prompt. */
   async check({ speechLocale }: SpokenLanguage): Promise<void> {
     if (this.phase !== 'idle') return;
+    // The user may have installed the language since.
+    this.failedOnDevice.clear();
     const { turn } = this;
     const recogniser = await this.choose(speechLocale);
     const isDenied = recogniser && (await this.speech.isDenied(recogniser));
