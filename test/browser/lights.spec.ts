@@ -1,5 +1,7 @@
 import { expect, expectReceived, test } from './fixtures';
 
+const EFFECTS = ['Blink', 'Fade', 'Rainbow', 'Chase', 'Static'];
+
 const wheel = (page) => page.getByRole('slider', { name: 'Colour wheel' });
 const choice = (page, name) => page.getByRole('radio', { name, exact: true });
 const power = (page) => page.getByRole('switch', { name: 'Power' });
@@ -70,19 +72,34 @@ test('hex and RGB follow each other, and only the finished colour is sent', asyn
   await expectReceived(board, ['C:255,136,16']);
 });
 
-test('each effect sends its name, and all but Static have a moving preview', async ({ app, page, board }) => {
+test('each effect sends its name', async ({ app, page, board }) => {
   await app.openConnected('/lights', board);
-  const motionsIn = (name) =>
-    choice(page, name).evaluate((tile) => tile.getAnimations({ subtree: true }).length);
-  for (const name of ['Blink', 'Fade', 'Rainbow', 'Chase', 'Static']) {
+  for (const name of EFFECTS) {
     await choice(page, name).click();
     await expect(choice(page, name)).toBeChecked();
-    expect(await motionsIn(name)).toBe(name === 'Static' ? 0 : 1);
   }
   await expectReceived(board, ['E:blink', 'E:fade', 'E:rainbow', 'E:chase', 'E:static']);
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await page.reload();
-  expect(await motionsIn('Blink')).toBe(0);
+});
+
+for (const [reducedMotion, moving] of Object.entries({ 'no-preference': EFFECTS.slice(0, 4), reduce: [] })) {
+  test(`with motion set to ${reducedMotion}, ${moving.length} previews move`, async ({ app, page }) => {
+    await page.emulateMedia({ reducedMotion });
+    await page.clock.install();
+    await app.open('/lights');
+    const looks = new Map(EFFECTS.map((name) => [name, new Set()]));
+    for (let step = 0; step < 12; step += 1) {
+      await page.clock.runFor(170);
+      for (const name of EFFECTS) looks.get(name).add(await choice(page, name).innerHTML());
+    }
+    expect(EFFECTS.filter((name) => looks.get(name).size > 1)).toEqual(moving);
+  });
+}
+
+test('the wheel turns without a finger', async ({ app, page, board }) => {
+  await app.openConnected('/lights', board);
+  await wheel(page).press('PageUp');
+  await expectReceived(board, ['C:255,77,0']);
+  await expect(wheel(page)).toHaveAttribute('aria-valuetext', 'Hue 18°, saturation 100%');
 });
 
 test('off is brightness 0, and on or a new colour returns to the last brightness', async ({

@@ -1,110 +1,133 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { sliderAccess } from '@/components/controls/access/access';
 import { Direction } from '@/components/ui/Direction';
+import { useHaptics } from '@/hooks/useHaptics';
+import { useHold } from '@/hooks/useHold';
 import { useT } from '@/hooks/useLocale';
-import { colourOf } from '@/lib/lights/colour';
-import { pointOf, tintAt, type Tint } from '@/lib/lights/wheel';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { colourOf, tintOf } from '@/lib/lights/colour';
+import { isPure, pointOf, tintAt, type Point, type Tint } from '@/lib/lights/wheel';
+import { clamp } from '@/lib/numbers';
 import { DISABLED_OPACITY, PALETTES, radius } from '@/theme/theme';
 import { DISC_SHARE, WheelFace } from './WheelFace';
 
 const THUMB = 30;
 const HELD_SCALE = 1.3;
-const SPOKEN_STEP_DEGREES = 15;
+const HUES = { min: 0, max: 359 };
 
 interface ColourWheelProps {
   size: number;
-  tint: Tint;
+  /** Where it stands when no finger is on it. */
+  colour: string;
   disabled: boolean;
-  /** Each tint that the finger passes. Both callbacks must keep their identity. */
-  onSlide(tint: Tint): void;
-  onSettle(tint: Tint): void;
+  /** A touch has begun, and given its first colour to `onSlide`. */
+  onGrab(): void;
+  onSlide(colour: string): void;
+  onSettle(colour: string): void;
 }
 
-export function ColourWheel({ size, tint, disabled, onSlide, onSettle }: ColourWheelProps) {
+export function ColourWheel({ size, colour, disabled, onGrab, onSlide, onSettle }: ColourWheelProps) {
   const t = useT();
-  const { hue, saturation } = tint;
+  const haptic = useHaptics();
+  const tint = useMemo(() => tintOf(colour), [colour]);
   const thumb = useSharedValue(tint);
-  const isHeld = useSharedValue(false);
+  const isDown = useSharedValue(false);
+  const latest = useRef(colour);
+  const centre = size / 2;
+  const reach = centre * DISC_SHARE;
+
+  const { begin, lift, isHeld } = useHold({
+    disabled,
+    onEnd(how) {
+      if (how === 'forced') isDown.set(false);
+      onSettle(latest.current);
+    },
+  });
+  const slide = useStableCallback((next: Tint) => {
+    if (!isHeld()) return;
+    latest.current = colourOf(next);
+    onSlide(latest.current);
+    if (isPure(next)) haptic('tick');
+  });
+  const grab = useStableCallback((first: Tint) => {
+    begin();
+    slide(first);
+    if (isHeld()) onGrab();
+  });
+  const turnBy = useStableCallback((degrees: number) => {
+    // White has no hue to turn.
+    grab({ hue: clamp(tint.hue + degrees, HUES.min, HUES.max), saturation: tint.saturation || 100 });
+    lift();
+  });
 
   useEffect(() => {
-    // Decided on the UI thread, where the finger is ahead of what React has rendered.
-    thumb.modify((held) => {
-      'worklet';
-      return isHeld.get() ? held : { ...held, hue, saturation };
-    });
-  }, [hue, saturation, thumb, isHeld]);
+    if (!isHeld()) thumb.set(tint);
+  }, [tint, thumb, isHeld]);
 
   const gesture = useMemo(() => {
-    const centre = size / 2;
-    const slideTo = ({ x, y }: { x: number; y: number }, isFirst: boolean) => {
+    const tintUnder = ({ x, y }: Point) => {
       'worklet';
-      const next = tintAt({ x: (x / centre - 1) / DISC_SHARE, y: (y / centre - 1) / DISC_SHARE });
-      const isSame = next.hue === thumb.get().hue && next.saturation === thumb.get().saturation;
-      if (!isHeld.get() || (isSame && !isFirst)) return;
-      scheduleOnRN(onSlide, next);
-      thumb.set(next);
+      return tintAt({ x: (x - centre) / reach, y: (y - centre) / reach });
     };
+    const up = () => {
+      'worklet';
+      scheduleOnRN(lift);
+      isDown.set(false);
+    };
+    // A lift is heard twice over, since iOS is late to finalize a pan that never moved.
     return Gesture.Pan()
       .enabled(!disabled)
       .minDistance(0)
       .maxPointers(1)
       .onBegin((touch) => {
         // On a phone the corners around the circle take touches too.
-        isHeld.set(Math.hypot(touch.x - centre, touch.y - centre) <= centre);
-        slideTo(touch, true);
+        if (Math.hypot(touch.x - centre, touch.y - centre) > centre) return;
+        scheduleOnRN(grab, tintUnder(touch));
+        thumb.set(tintUnder(touch));
+        isDown.set(true);
       })
-      .onUpdate((touch) => slideTo(touch, false))
-      .onFinalize(() => {
-        if (isHeld.get()) scheduleOnRN(onSettle, thumb.get());
-        isHeld.set(false);
-      });
-  }, [size, disabled, onSlide, onSettle, thumb, isHeld]);
+      .onUpdate((touch) => {
+        const next = tintUnder(touch);
+        const { hue, saturation } = thumb.get();
+        if (!isDown.get() || (next.hue === hue && next.saturation === saturation)) return;
+        scheduleOnRN(slide, next);
+        thumb.set(next);
+      })
+      .onTouchesUp(up)
+      .onFinalize(up);
+  }, [centre, reach, disabled, grab, slide, lift, thumb, isDown]);
 
-  const reach = (size / 2) * DISC_SHARE;
   const follow = useAnimatedStyle(() => {
     const { x, y } = pointOf(thumb.get());
-    return {
-      transform: [
-        { translateX: x * reach },
-        { translateY: y * reach },
-        { scale: isHeld.get() ? HELD_SCALE : 1 },
-      ],
-    };
+    const scale = isDown.get() ? HELD_SCALE : 1;
+    return { transform: [{ translateX: x * reach }, { translateY: y * reach }, { scale }] };
   });
-
-  function turnBy(steps: number) {
-    if (disabled) return;
-    const turned = (Math.round(hue / SPOKEN_STEP_DEGREES) + steps) * SPOKEN_STEP_DEGREES;
-    // White has no hue to turn.
-    const next = { hue: (turned + 360) % 360, saturation: saturation || 100 };
-    onSlide(next);
-    onSettle(next);
-  }
+  const fill = useAnimatedStyle(() => ({
+    backgroundColor: `hsl(${thumb.get().hue}, 100%, ${100 - thumb.get().saturation / 2}%)`,
+  }));
 
   return (
     <Direction direction="ltr" style={styles.centred}>
-      <GestureDetector gesture={gesture} touchAction={disabled ? 'auto' : 'none'}>
+      <GestureDetector gesture={gesture}>
         <View
-          accessible
-          role="slider"
+          {...sliderAccess({ range: HUES, stepBy: turnBy })}
           aria-label={t('lights.wheel')}
           aria-disabled={disabled}
-          aria-valuemin={0}
-          aria-valuemax={359}
-          aria-valuenow={hue}
-          aria-valuetext={t('lights.wheelValue', { hue, saturation })}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) => turnBy(nativeEvent.actionName === 'increment' ? 1 : -1)}
+          aria-valuemin={HUES.min}
+          aria-valuemax={HUES.max}
+          aria-valuenow={tint.hue}
+          aria-valuetext={t('lights.wheelValue', { ...tint })}
           style={[styles.centred, styles.wheel, { width: size, height: size }]}
         >
           <View needsOffscreenAlphaCompositing style={[styles.face, disabled && styles.disabled]}>
             <WheelFace size={size} />
           </View>
           <Animated.View style={[styles.thumb, follow]}>
-            <View style={[styles.lens, { backgroundColor: colourOf(tint) }, disabled && styles.disabled]} />
+            <Animated.View style={[styles.lens, fill, disabled && styles.disabled]} />
           </Animated.View>
         </View>
       </GestureDetector>

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated, { steps, type CSSAnimationProperties } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Direction } from '@/components/ui/Direction';
 import { colourOf } from '@/lib/lights/colour';
 import type { Effect } from '@/lib/lights/light';
@@ -13,54 +13,40 @@ const LENGTH = LED_COUNT * PITCH;
 /** Two strips' worth, so that a pattern can slide along by a whole strip and start again unseen. */
 const PLACES = Array.from({ length: 2 * LED_COUNT }, (_, index) => index % LED_COUNT);
 
-type Motion = CSSAnimationProperties<ViewStyle>;
+const BLINK_FRAMES = 4;
+const FADE_FRAMES = 11;
+const CHASE_TAIL = [0.2, 0.5, 1];
 
-const march = (animationDuration: number): Motion => ({
-  animationName: { from: { transform: [{ translateX: -LENGTH }] }, to: { transform: [{ translateX: 0 }] } },
-  animationTimingFunction: steps(LED_COUNT),
-  animationDuration,
-});
-
-// Declared, and not driven by JavaScript, so that no frame of theirs delays a command.
-const MOTIONS: Partial<Record<Effect, Motion>> = {
-  blink: {
-    animationName: { from: { opacity: 1 }, to: { opacity: 0 } },
-    animationTimingFunction: steps(2, 'jump-none'),
-    animationDuration: 1200,
-  },
-  fade: {
-    animationName: { from: { opacity: 1 }, to: { opacity: 0.05 } },
-    animationTimingFunction: 'ease-in-out',
-    animationDirection: 'alternate',
-    animationDuration: 1400,
-  },
-  rainbow: march(1400),
-  chase: march(900),
-};
+function lookAt(effect: Effect, frame: number) {
+  'worklet';
+  if (effect === 'static') return {};
+  if (effect === 'blink') return { opacity: frame % (2 * BLINK_FRAMES) < BLINK_FRAMES ? 1 : 0 };
+  if (effect === 'fade') return { opacity: Math.abs((frame % (2 * FADE_FRAMES)) / FADE_FRAMES - 1) };
+  return { transform: [{ translateX: (frame % LED_COUNT) * PITCH - LENGTH }] };
+}
 
 function ledStyle(effect: Effect, colour: string, place: number) {
   if (effect === 'rainbow')
     return { backgroundColor: colourOf({ hue: (360 * place) / LED_COUNT, saturation: 85 }) };
-  const chaseTail = [0.2, 0.5, 1];
-  return { backgroundColor: colour, opacity: effect === 'chase' ? (chaseTail[place] ?? 0) : 1 };
+  return { backgroundColor: colour, opacity: effect === 'chase' ? (CHASE_TAIL[place] ?? 0) : 1 };
 }
 
 interface EffectPreviewProps {
   effect: Effect;
   colour: string;
-  isMoving: boolean;
+  frame: SharedValue<number>;
 }
 
 /** A short LED strip that plays an effect. It is dark in both themes, so that white shows. */
-export const EffectPreview = memo(function EffectPreview({ effect, colour, isMoving }: EffectPreviewProps) {
-  const motion = isMoving && MOTIONS[effect];
+export const EffectPreview = memo(function EffectPreview({ effect, colour, frame }: EffectPreviewProps) {
+  const look = useAnimatedStyle(() => lookAt(effect, frame.get()));
   return (
     <Direction aria-hidden direction="ltr" style={styles.strip}>
       <View style={styles.window}>
         {PLACES.slice(LED_COUNT).map((place) => (
           <View key={place} style={styles.led} />
         ))}
-        <Animated.View style={[styles.lit, motion && { ...motion, animationIterationCount: 'infinite' }]}>
+        <Animated.View style={[styles.lit, look]}>
           {PLACES.map((place, index) => (
             <View key={index} style={[styles.led, ledStyle(effect, colour, place)]} />
           ))}

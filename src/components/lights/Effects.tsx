@@ -1,5 +1,6 @@
-import { useIsFocused } from 'expo-router';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +13,23 @@ import { EFFECTS, type Effect, type Light } from '@/lib/lights/light';
 import { radius, space } from '@/theme/theme';
 import { EffectPreview } from './EffectPreview';
 
+/** The previews move in steps: redrawing them on every frame of the display would make touches wait. */
+const FRAME_MS = 150;
+
+function usePreviewFrame() {
+  const frame = useSharedValue(0);
+  const isStill = useReducedMotion();
+  useFocusEffect(
+    useCallback(() => {
+      if (isStill) return;
+      let count = 0;
+      const timer = setInterval(() => frame.set((count += 1)), FRAME_MS);
+      return () => clearInterval(timer);
+    }, [isStill, frame]),
+  );
+  return frame;
+}
+
 interface EffectsProps extends Pick<Light, 'colour' | 'effect'> {
   disabled: boolean;
   onPick(effect: Effect): void;
@@ -21,8 +39,7 @@ export function Effects({ colour, effect: chosen, disabled, onPick }: EffectsPro
   const t = useT();
   const styles = useStyles();
   const haptic = useHaptics();
-  const isFocused = useIsFocused();
-  const isMoving = !useReducedMotion() && isFocused;
+  const frame = usePreviewFrame();
   // A dim colour would not show on the strip.
   const bright = colourOf(tintOf(colour));
   const pick = (effect: Effect) => {
@@ -31,8 +48,8 @@ export function Effects({ colour, effect: chosen, disabled, onPick }: EffectsPro
   };
 
   return (
-    <Section title={t('lights.effects.title')}>
-      <Row role="radiogroup" aria-label={t('lights.effects.title')} gap="gap" align="stretch" wrap>
+    <Section title={t('lights.effects')}>
+      <Row role="radiogroup" aria-label={t('lights.effects')} gap="gap" align="stretch" wrap>
         {EFFECTS.map((effect) => (
           <Touchable
             key={effect}
@@ -42,9 +59,9 @@ export function Effects({ colour, effect: chosen, disabled, onPick }: EffectsPro
             onPress={() => pick(effect)}
             style={[styles.tile, effect === chosen && styles.chosen]}
           >
-            <EffectPreview effect={effect} colour={bright} isMoving={isMoving} />
+            <EffectPreview effect={effect} colour={bright} frame={frame} />
             <Text variant="label" color={effect === chosen ? 'primaryText' : 'text'} centered>
-              {t(`lights.effects.${effect}`)}
+              {t(`commands.parts.${effect}`)}
             </Text>
           </Touchable>
         ))}

@@ -33,7 +33,7 @@ function LightPanel() {
     <TwoPanes first={<ColourCard colour={colour} isOn={isOn} controls={controls} disabled={disabled} />}>
       <Card>
         <Slider
-          label={t('lights.brightness')}
+          label={t('commands.parts.brightness')}
           range={BYTE_RANGE}
           value={isOn ? brightness : 0}
           disabled={disabled}

@@ -7,7 +7,7 @@ export interface Tint {
 }
 
 /** In radii from the wheel's centre, with y downward. */
-interface Point {
+export interface Point {
   x: number;
   y: number;
 }
