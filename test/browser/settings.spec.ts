@@ -98,10 +98,26 @@ test('acceptance 12: Delete all data asks first, disconnects and empties the app
   page,
   board,
 }) => {
+  const mine = { id: 'mine', name: 'Mine', label: 'Mine', createdAt: '2027-01-01T00:00:00.000Z' };
   await app.openConnected('/', board, {
     ...storedPanel(widgets.switch('Lamp')),
     settings: { theme: 'dark' },
+    switches: { items: [{ ...mine, onCmd: '1', offCmd: '0', readingKey: '', state: false }] },
+    arm: { poses: [{ ...mine, angles: Array(6).fill(90) }] },
+    voice: { phrases: [{ ...mine, phrase: 'Mine', command: 'F' }] },
+    sequences: { items: [{ ...mine, steps: [], repeat: 1 }] },
   });
+  async function expectInEveryList(visible) {
+    for (const name of ['Switches', 'Robot arm', 'Voice', 'Auto run']) {
+      await app.button(name).click();
+      if (!visible && name !== 'Auto run') await app.button('Continue without connecting').click();
+      await expect(page.getByRole('heading', { name }).first()).toBeVisible();
+      if (name === 'Robot arm') await page.getByRole('tab', { name: 'Poses' }).click();
+      await expect(page.getByText('Mine').first()).toBeVisible({ visible });
+      await app.goBack();
+    }
+  }
+  await expectInEveryList(true);
   await page.getByRole('button', { name: 'Crane' }).click();
   await page.getByRole('switch', { name: 'Lamp' }).click();
   await app.goBack();
@@ -116,6 +132,7 @@ test('acceptance 12: Delete all data asks first, disconnects and empties the app
   await app.goBack();
   await app.expectState('offline');
   await expect(page.getByRole('button', { name: 'Crane' })).toBeHidden();
+  await expectInEveryList(false);
   await app.button('Terminal').click();
   await expect(page.getByRole('heading', { name: 'Terminal' })).toBeVisible();
   await expect(page.getByTestId('terminal-tx')).toHaveCount(0);
