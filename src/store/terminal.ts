@@ -1,27 +1,18 @@
 import * as v from 'valibot';
 import { createBatch, msUntilSaveTurn } from '@/lib/batch';
+import { MAX_TERMINAL_LINES, terminalLineSchema, type TerminalLine } from '@/lib/terminal/log';
 import type { StoreContext } from './context';
 
-export const MAX_TERMINAL_LINES = 500;
 /** Keeps a log full of escaped control bytes under Android's 2 MB limit for one stored value. */
 const MAX_LOGGED_LENGTH = 512;
 const SHOW_INTERVAL_MS = 80;
-
-const lineSchema = v.object({
-  id: v.number(),
-  dir: v.picklist(['tx', 'rx']),
-  text: v.string(),
-  at: v.number(),
-});
-
-export type TerminalLine = v.InferOutput<typeof lineSchema>;
 
 export async function openTerminal({ vault, link }: StoreContext) {
   const store = await vault.open(
     {
       name: 'terminal',
       version: 1,
-      schema: v.object({ lines: v.array(lineSchema) }),
+      schema: v.object({ lines: v.array(terminalLineSchema) }),
       defaults: { lines: [] },
       get saveDelayMs() {
         return msUntilSaveTurn('terminal');
@@ -46,9 +37,16 @@ export async function openTerminal({ vault, link }: StoreContext) {
   vault.gatherFrom(batch);
 
   return Object.assign(store, {
-    clear(): void {
+    /** Returns a function that puts the lines back. */
+    clear(): () => void {
       batch.flush();
+      const cleared = [...store.getState().lines];
       store.setState({ lines: [] });
+      void vault.flush();
+      return () =>
+        store.setState(({ lines }) => ({
+          lines: [...cleared.splice(0), ...lines].slice(-MAX_TERMINAL_LINES),
+        }));
     },
   });
 }
