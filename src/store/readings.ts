@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { createBatch, msUntilSaveTurn } from '@/lib/batch';
+import { epochMsSchema } from '@/lib/epoch';
 import { readingKeySchema } from '@/lib/readings/key';
 import { ReadingFeed, type Arrival } from '@/lib/readings/readingFeed';
 import { withArrivals, type Series } from '@/lib/readings/series';
@@ -14,7 +15,7 @@ const lastValueSchema = v.object({
   value: v.number(),
   unit: v.string(),
   decimals: decimalsSchema,
-  at: v.number(),
+  at: epochMsSchema,
 });
 
 interface LiveReadings extends Pick<Series, 'latest' | 'history'> {
@@ -48,6 +49,7 @@ export async function openReadings({ vault, link }: StoreContext) {
   );
   store.setState(({ lastValues }) => ({
     latest: new Map(lastValues.map(({ key, ...last }) => [key, { ...last, live: false }])),
+    history: new Map(lastValues.map((last) => [last.key, [last]])),
   }));
 
   const batch = createBatch<{ line: string; arrivals: Arrival[] }>(SHOW_INTERVAL_MS, (lines) =>

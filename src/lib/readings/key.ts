@@ -2,12 +2,12 @@ import * as v from 'valibot';
 import { packMessage } from '../text/message';
 import { toAsciiDigits } from '../text/parseNumber';
 
-const MAX_KEY_LENGTH = 40;
+const MAX_KEY_LENGTH = 48;
 
 /** The letters of every script, for use inside a character class. Far smaller in a bundle than `\p{L}`. */
 export const LETTERS = 'a-zA-Z\\u00b5\\u00c0-\\u1fff\\u2126\\u3040-\\ud7ff';
 
-const KEY = new RegExp(`^(?=.*[${LETTERS}])[\\w${LETTERS}][\\w${LETTERS} .#%°^/()[\\]+-]*$`);
+const KEY = new RegExp(`^(?=.*[${LETTERS}])[\\w${LETTERS}][\\w${LETTERS} .#%°*^/()[\\]+-]*$`);
 
 /** One spelling for all the ways to print or type a key. */
 export function normaliseKey(name: string): string {

@@ -44,9 +44,15 @@ function splitValueFromName(text: string): [value: string, name: string] {
   if (words.length === 1) return ['', startsWithNumber(text) ? '' : text];
   const nameAt = words.findIndex(
     (word, index) =>
-      index === words.length - 1 || (index > 0 && !startsWithNumber(word) && !isCommonUnit(word)),
+      index === words.length - 1 || (index > 0 && !continuesValue(word, words[index + 1] ?? '')),
   );
   return [words.slice(0, nameAt).join(' '), words.slice(nameAt).join(' ')];
+}
+
+/** A name does not begin in lower case and go on with a capital, so `lbs` in `12 lbs Height` is a unit. */
+function continuesValue(word: string, nextWord: string): boolean {
+  const endsBeforeName = /^[a-z]/.test(word) && /^[A-Z][a-z]/.test(nextWord);
+  return endsBeforeName || word.startsWith('(') || startsWithNumber(word) || isCommonUnit(word);
 }
 
 /** The pairs of a JSON object, as a library, MicroPython or a row of `print` calls writes it. */
@@ -58,8 +64,9 @@ export function jsonPairs(text: string): Pair[] | undefined {
 function mendJson(text: string): string {
   return text
     .replace(/'/g, '"')
+    .replace(/,\s*}/g, '}')
     .replace(/([{,]\s*)(\w+)\s*:/g, '$1"$2":')
-    .replace(/:\s*-?(?:nan|inf|ovf|true|false|none)\b/gi, ':null');
+    .replace(/:\s*-?(?:nan|inf|infinity|ovf|true|false|none)\b/gi, ':null');
 }
 
 function parseJson(text: string): unknown {
@@ -74,5 +81,9 @@ function flatten(value: unknown, path: string[]): Pair[] {
   if (typeof value === 'number' || typeof value === 'string') return [[path.join('.'), String(value).trim()]];
   if (typeof value !== 'object' || !value || Array.isArray(value) || path.length === MAX_JSON_DEPTH)
     return [];
-  return Object.entries(value).flatMap(([name, inner]) => flatten(inner, [...path, name]));
+  // `{"sensor":"temp","value":23.4}` names its own key.
+  const { sensor, key = sensor, name = key, unit = '', value: measured } = value as Record<string, unknown>;
+  if (typeof name === 'string' && typeof measured === 'number' && typeof unit === 'string')
+    return flatten(`${measured} ${unit}`, [...path, name]);
+  return Object.entries(value).flatMap(([field, inner]) => flatten(inner, [...path, field]));
 }

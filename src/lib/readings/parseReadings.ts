@@ -9,6 +9,10 @@ export interface Reading extends Quantity {
 }
 
 const COLOUR_CODE = /\u001b\[[\d;]*m/g;
+/** An HTTP sketch may answer with a page. */
+const HTML_TAG = /<\/?[a-z]+\d?(?: [^<>]*["'])? ?\/?>/gi;
+/** An HM-10 answering an AT command. */
+const MODULE_REPLY = /^OK\+[a-z]+:/i;
 /** A log's tags, a counter or a timestamp, a bullet, an emoji or Teleplot's `>`. */
 const BEFORE_NAME = new RegExp(`^(?:\\[[^\\]]*\\]|[\\d./-]+[\\]\\s]|[^\\w/${LETTERS}])+`);
 const UNIT_IN_NAME = /^(.+?) ?[([]([^()[\]]{1,10})[)\]]$/;
@@ -23,16 +27,20 @@ export function parseReadings(line: string): Reading[] {
     .replace(COLOUR_CODE, '')
     .replace(/[：＝，；\u00a0\u202f\u3000]/g, (sign) => sign.normalize('NFKC'))
     .replace(/−/g, '-')
+    .replace(HTML_TAG, '\t')
+    .replace(/&deg;/g, '°')
+    .replace(/§/g, ' ')
     .trim();
   return pairsIn(text).flatMap((pair) => readingOf(pair) ?? []);
 }
 
 function pairsIn(text: string): Pair[] {
+  if (MODULE_REPLY.test(text)) return [];
   const start = text.indexOf('{');
   if (start < 0) return textPairs(unframed(text).replace(TIME_OF_DAY, ' ?'));
   // An object that never closes was cut short, perhaps within a number.
   const object = text.slice(start, text.lastIndexOf('}') + 1);
-  return jsonPairs(object) ?? (object.includes('{', 1) ? [] : textPairs(unframed(object)));
+  return jsonPairs(object) ?? (text.includes('{', 1) ? [] : textPairs(unframed(object)));
 }
 
 /** Without quotes, and without the start and end marks of `<t=21>` or `*t=21#`. */

@@ -1,3 +1,4 @@
+import { IndentedJson } from './indentedJson';
 import { isKey, normaliseKey } from './key';
 import { parseReadings, type Reading } from './parseReadings';
 import { MAX_TILES } from './tile';
@@ -16,6 +17,7 @@ export interface Arrival extends Reading {
 /** Reads the lines of one connection, in the light of what was sent and printed before them. */
 export class ReadingFeed {
   private unanswered: { command: string; at: number }[] = [];
+  private readonly indentedJson = new IndentedJson();
   private readonly units = new Map<string, string>();
 
   noteSent(command: string, at: number): void {
@@ -26,7 +28,7 @@ export class ReadingFeed {
   /** `undefined` for a line that only acknowledges a command. */
   read(line: string, at: number): Arrival[] | undefined {
     const echo = this.takeEcho(line, at);
-    const readings = echo === 'quoted' ? [] : parseReadings(line);
+    const readings = echo === 'quoted' ? [] : parseReadings(this.indentedJson.inContext(line));
     if (echo && readings.length === 0) return undefined;
     return readings.flatMap((reading) => {
       const key = this.keyFor(reading);

@@ -22,7 +22,7 @@ export interface Series {
   tiles: SensorTile[];
   /** By normalised key. An entry keeps its identity until its key gets a new value. */
   latest: ReadonlyMap<string, Latest>;
-  /** Oldest first, for each key that has a tile. */
+  /** Oldest first, and at least one for each key of `latest`. */
   history: ReadonlyMap<string, readonly Sample[]>;
 }
 
@@ -48,7 +48,6 @@ export function withArrivals(before: Series, arrivals: readonly Arrival[]): Seri
     const decimals = Math.max(arrival.decimals, continues ? last.decimals : 0);
     const entry = { value, at, unit, decimals, isEcho, live: true };
     latest.set(key, entry);
-    if (!tiled.has(key)) continue;
     const samples = continues ? (grown.get(key) ?? [...(before.history.get(key) ?? [])]) : [];
     samples.push(entry);
     grown.set(key, samples);

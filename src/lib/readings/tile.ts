@@ -3,7 +3,7 @@ import { idSchema, newId } from '../ids';
 import { integerSchema, MAX_NAME_LENGTH, textSchema } from '../text/fields';
 import { readingKeySchema } from './key';
 import type { Reading } from './parseReadings';
-import { MAX_DECIMALS, MAX_UNIT_LENGTH } from './quantity';
+import { MAX_DECIMALS, MAX_UNIT_LENGTH, type Quantity } from './quantity';
 
 /** Each key has one tile, so this is also the number of keys. Hidden tiles count. */
 export const MAX_TILES = 48;
@@ -35,4 +35,12 @@ export function wellKnown(key: string) {
 export function newTile({ key, name }: Reading): SensorTile {
   const label = wellKnown(key) ? '' : name.slice(0, MAX_NAME_LENGTH);
   return { id: newId(), key, label, hidden: false };
+}
+
+/** The user's choice, else what the board printed, else what is usual for the key. */
+export function formatOf({ key, unit, decimals }: SensorTile, printed?: Quantity) {
+  return {
+    unit: unit ?? (printed?.unit || wellKnown(key)?.unit || ''),
+    decimals: decimals ?? printed?.decimals ?? 0,
+  };
 }
