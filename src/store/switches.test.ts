@@ -28,7 +28,7 @@ async function openLamp() {
 }
 
 test('quick taps on a slow link alternate, and only what was written is kept', async () => {
-  const { switches, lamp, isOn, transport } = await openLamp();
+  const { switches, lamp, isOn, transport, notices } = await openLamp();
   for (let tap = 0; tap < 4; tap += 1) void switches.toggle(lamp());
   await pass(3 * WRITE_MS);
   expect(transport.written).toEqual(['1', '0', '1']);
@@ -36,6 +36,10 @@ test('quick taps on a slow link alternate, and only what was written is kept', a
   transport.dropLink();
   await pass(0);
   expect([isOn(), lamp().state]).toEqual([true, true]);
+  expect(notices.getState().latest).toMatchObject({
+    params: { name: 'Lamp' },
+    detail: { key: 'link.errors.connectionLost.title' },
+  });
 });
 
 test('a report from before the command arrived does not undo it, and one from after does', async () => {

@@ -121,13 +121,14 @@ export function ColourWheel({ size, colour, disabled, onGrab, onSlide, onSettle 
           aria-valuemax={HUES.max}
           aria-valuenow={tint.hue}
           aria-valuetext={t('lights.wheelValue', { ...tint })}
-          style={[styles.centred, styles.wheel, { width: size, height: size }]}
+          needsOffscreenAlphaCompositing={disabled}
+          style={[styles.centred, styles.wheel, { width: size, height: size }, disabled && styles.disabled]}
         >
-          <View needsOffscreenAlphaCompositing style={[styles.face, disabled && styles.disabled]}>
+          <View style={styles.face}>
             <WheelFace size={size} />
           </View>
           <Animated.View style={[styles.thumb, follow]}>
-            <Animated.View style={[styles.lens, fill, disabled && styles.disabled]} />
+            <Animated.View style={[styles.lens, fill]} />
           </Animated.View>
         </View>
       </GestureDetector>
