@@ -1,3 +1,4 @@
+import { dragDown } from './runHelpers';
 import { expect, expectReceived, test } from './fixtures';
 
 const item = (label, changes = {}) => ({
@@ -129,11 +130,7 @@ test('a deleted switch comes back in its place with Undo', async ({ app }) => {
 test('dragging a handle reorders the switches', async ({ app, fingers }) => {
   await app.open('/switches', stored(item('Lamp'), item('Fan')));
   await app.button('Edit').click();
-  const topOf = async (name) => (await app.button(`Reorder ${name}`).boundingBox()).y;
-  const second = await topOf('Fan');
-  const finger = await fingers.down(app.button('Reorder Lamp'));
-  await expect.poll(() => finger.moveBy(0, 40).then(() => topOf('Fan'))).toBeLessThan(second);
-  await finger.lift();
+  await dragDown(fingers, app.button('Reorder Lamp'), app.button('Reorder Fan'));
   await expect.poll(() => savedLabels(app)).toEqual(['Fan', 'Lamp']);
 });
 
