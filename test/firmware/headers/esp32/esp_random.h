@@ -1,0 +1,3 @@
+#pragma once
+#include "secrets.h"
+inline void esp_fill_random(void *bytes, size_t count) { fillRandom(bytes, count); }

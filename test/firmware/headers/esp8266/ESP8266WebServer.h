@@ -1,0 +1,3 @@
+#pragma once
+#include "httpServer.h"
+using ESP8266WebServer = HttpServer;
