@@ -64,12 +64,13 @@ export async function openSequences(
       offerUndo(step.command, () => checkRoom(id) && putBack());
     },
 
-    run(sequence: Sequence): void {
+    run(sequence: Sequence, leadInMs = 0): void {
       const steps = sequence.steps.map((step) => ({ ...step, send: () => link.command(step.command) }));
       runner.start({
         source: 'autoRun',
         name: sequence.name,
         rounds: sequence.repeat,
+        leadInMs,
         stopLines: stopLinesOf(sequence, bindings.getState().overrides),
         steps: () => steps,
       });

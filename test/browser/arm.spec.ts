@@ -150,8 +150,10 @@ test('without a board, poses are reordered and deleted with undo, but not played
   await showTab(page, 'Poses');
   await expect(app.button('Play Grip')).toBeDisabled();
   await expect(app.button('Play all')).toBeDisabled();
+  await app.button('Reorder poses').click();
   await dragDown(fingers, app.button('Reorder Grip'), app.button('Reorder Lift'));
   await expectPoses(app, ['Lift', 'Grip', 'Rest']);
+  await app.button('Done').click();
   await app.button('Edit Grip').click();
   await app.button('Delete').click();
   await expectPoses(app, ['Lift', 'Rest']);

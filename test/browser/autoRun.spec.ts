@@ -111,7 +111,7 @@ test('Stop halts both a car and a motor, with the user’s own commands', async 
   const overrides = ['car', 'gamepad'].map((controlId) => ({ controlId, button: 'stop', command: 'halt' }));
   await app.openConnected('/auto-run', board, { ...storing(both), controlMaps: { overrides } });
   await app.button('Run Both').click();
-  await expectRun(page, 'Running');
+  await expectReceived(board, ['V:200']);
   await app.button('Stop').click();
   await expectReceived(board, ['V:200', 'halt', 'V:0']);
   await expectRun(page, 'Stopped');
@@ -138,6 +138,7 @@ test('a loop of zero waits can be stopped', async ({ app, page, board }) => {
 test('leaving the foreground ends the run for good, and it says why', async ({ app, page, board }) => {
   await app.openConnected('/auto-run', board, storing(drive));
   await app.button('Run Drive').click();
+  await expectReceived(board, ['F']);
   await app.setActive(false);
   await app.setActive(true);
   await expect(earlyEnd(page)).toContainText('Pinhelm left the foreground.');
@@ -153,6 +154,7 @@ test('a run goes on behind other screens, whose banner leads back to it and stop
   const banner = page.getByTestId('running-banner').filter({ visible: true });
   await app.openConnected('/auto-run', board, storing(drive));
   await app.button('Run Drive').click();
+  await expectReceived(board, ['F']);
   await app.goBack();
   await app.goBack();
   await app.button('Auto run').click();
@@ -174,6 +176,7 @@ test('the arm’s Play all takes the place of a sequence, which is stopped first
     arm: { poses: [pose('Grip', [1, 2, 3, 4, 5, 6])] },
   });
   await app.button('Run Drive').click();
+  await expectReceived(board, ['F']);
   await app.goBack();
   await app.goBack();
   await app.button('Robot arm').click();
@@ -193,6 +196,7 @@ test('the screen is kept awake for as long as the run lasts', async ({ app, page
   });
   await app.openConnected('/auto-run', board, storing(drive));
   await app.button('Run Drive').click();
+  await expectReceived(board, ['F']);
   await expect.poll(() => page.evaluate('wakeLocks')).toBeGreaterThan(0);
   await app.button('Stop').click();
   await expect.poll(() => page.evaluate('wakeLocks')).toBe(0);

@@ -9,16 +9,11 @@ export function holdClock(page) {
 /** Drags a row by its handle past the row below it. */
 export async function dragDown(fingers, handle, handleBelow) {
   const top = async (locator) => (await locator.boundingBox()).y;
-  // A list takes no drag until it has measured its rows.
-  await expect(async () => {
-    const [from, to] = [await top(handle), await top(handleBelow)];
-    if (from > to) return;
-    const finger = await fingers.down(handle);
-    try {
-      await finger.moveBy(0, to - from, 12);
-      await expect.poll(() => top(handleBelow), { timeout: 3000 }).toBeLessThan(from + 5);
-    } finally {
-      await finger.lift();
-    }
-  }).toPass();
+  await handle.click({ trial: true });
+  const [from, to] = [await top(handle), await top(handleBelow)];
+  const finger = await fingers.down(handle);
+  await finger.moveBy(0, to - from, 12);
+  // The drag begins a frame after the touch, which on a busy machine costs it some of the way.
+  await expect.poll(() => finger.moveBy(0, 4, 1).then(() => top(handleBelow))).toBeLessThan(to - 5);
+  await finger.lift();
 }

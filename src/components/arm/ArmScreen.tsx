@@ -5,6 +5,7 @@ import { ReadyControlScreen } from '@/components/controls/ReadyControlScreen';
 import { ScrollRefContext } from '@/components/ui/scrollRef';
 import { Segmented } from '@/components/ui/Segmented';
 import { Column, Row } from '@/components/ui/Stack';
+import { useApp } from '@/hooks/useApp';
 import { useWindowShape } from '@/hooks/useLayout';
 import { useT } from '@/hooks/useLocale';
 import { space } from '@/theme/theme';
@@ -19,6 +20,7 @@ const TABS = ['joints', 'poses'] as const;
 /** The drawing and Stop stay in view while the joints and poses scroll. A tablet shows both lists. */
 export function ArmScreen() {
   const t = useT();
+  const { runner } = useApp().runs;
   const { isWide, isShort } = useWindowShape();
   const [tab, setTab] = useState<(typeof TABS)[number]>('joints');
   const [isSaving, setSaving] = useState(false);
@@ -29,7 +31,7 @@ export function ArmScreen() {
   const actions = <ArmActions canSave={showsJoints} canPlay={showsPoses} onSave={() => setSaving(true)} />;
 
   return (
-    <ReadyControlScreen control="arm" fixed>
+    <ReadyControlScreen control="arm" fixed onOpenCommands={() => runner.stop('arm')}>
       <Column gap="gap" fill style={isSideways && styles.sideways}>
         <Column gap="gap" style={{ flex: isSideways ? 0.85 : 0.45 }}>
           <ArmStage />

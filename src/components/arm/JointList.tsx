@@ -29,7 +29,13 @@ const JointSlider = memo(function JointSlider({ id, onEdit }: { id: JointId; onE
   const t = useT();
   const { arm } = useApp();
   const isConnected = useIsConnected();
-  const { name, limits, angle } = useJoint(id);
+  // Each move is stored at once, since a second finger's line must carry it. The slider need not follow.
+  const [grabbedAt, setGrabbedAt] = useState<number>();
+  const { name, limits, angle } = useJoint(id, grabbedAt);
+  const move = (next: number) => {
+    arm.moveJoint(id, next);
+    if (grabbedAt === undefined) setGrabbedAt(next);
+  };
   return (
     <View style={{ paddingVertical: space.sm }}>
       <Slider
@@ -38,9 +44,8 @@ const JointSlider = memo(function JointSlider({ id, onEdit }: { id: JointId; onE
         value={angle}
         unit="°"
         disabled={!isConnected}
-        onChange={(next) => arm.moveJoint(id, next)}
-        // Each move is stored as it goes, since a second finger's line must carry it too.
-        onSettle={() => undefined}
+        onChange={move}
+        onSettle={() => setGrabbedAt(undefined)}
         accessory={
           <IconButton icon={icons.edit} label={t('common.editNamed', { name })} onPress={() => onEdit(id)} />
         }

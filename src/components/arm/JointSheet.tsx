@@ -6,8 +6,10 @@ import { useApp } from '@/hooks/useApp';
 import { useT } from '@/hooks/useLocale';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { jointSchema, type JointId } from '@/lib/arm/joints';
+import { useArmStopped } from './useArmStopped';
 
 export function JointSheet({ id, onClose }: { id: JointId; onClose(): void }) {
+  useArmStopped();
   const t = useT();
   const { arm } = useApp();
   const joint = arm.getState().joints[id];

@@ -4,8 +4,10 @@ import { useApp } from '@/hooks/useApp';
 import { useT } from '@/hooks/useLocale';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { playbackSchema } from '@/lib/arm/poses';
+import { useArmStopped } from './useArmStopped';
 
 export function PlaybackSheet({ onClose }: { onClose(): void }) {
+  useArmStopped();
   const t = useT();
   const { arm } = useApp();
   const form = useSchemaForm(playbackSchema, arm.getState().playback);

@@ -19,7 +19,7 @@ import { AnglesText } from './AnglesText';
 
 interface PoseRowProps {
   pose: Pose;
-  handle: ReactNode;
+  handle?: ReactNode;
   onEdit(pose: Pose): void;
 }
 
@@ -67,7 +67,14 @@ export function PoseRow({ pose, handle, onEdit }: PoseRowProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, borderRadius: radius.tile },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    padding: 0,
+    paddingEnd: space.xs,
+    borderRadius: radius.tile,
+  },
   play: {
     flex: 1,
     flexDirection: 'row',

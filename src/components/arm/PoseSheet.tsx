@@ -1,5 +1,6 @@
-import { useState } from 'react';
 import * as v from 'valibot';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/ui/Button';
 import { FormText, FormToggle } from '@/components/ui/FormFields';
 import { FormSheet } from '@/components/ui/FormSheet';
@@ -11,12 +12,14 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { poseNameSchema, type Pose } from '@/lib/arm/poses';
 import { newId } from '@/lib/ids';
 import { AnglesText } from './AnglesText';
+import { useArmStopped } from './useArmStopped';
 
-/** Saves the arm's angles, as they were on opening, under a name. With a `pose`, edits that one. */
+/** Saves the arm's angles under a name. With a `pose`, edits that one. */
 export function PoseSheet({ pose, onClose }: { pose?: Pose; onClose(): void }) {
+  useArmStopped();
   const t = useT();
   const { arm, notices } = useApp();
-  const [angles] = useState(arm.currentAngles);
+  const angles = useStore(arm.position, useShallow(arm.currentAngles));
   const others = arm.getState().poses.filter(({ id }) => id !== pose?.id);
   const schema = v.object({ name: poseNameSchema(others), update: v.boolean() });
   const form = useSchemaForm(schema, { name: pose?.name ?? '', update: false });

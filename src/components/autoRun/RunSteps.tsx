@@ -14,6 +14,10 @@ import type { Step } from '@/lib/run/sequence';
 import { motion, radius, space, typeScale } from '@/theme/theme';
 import { StepLine } from './StepLine';
 
+/** Quicker steps do not fade: that would smear, and the constant painting would delay Stop. */
+const FADES_FROM_MS = 400;
+const FADE = { transitionProperty: 'backgroundColor', transitionDuration: motion.stickReturnMs } as const;
+
 const MARKS = {
   waiting: { icon: glyph('circle', 'radio_button_unchecked'), ink: 'strongBorder', wash: 'card' },
   current: { icon: icons.play, ink: 'primaryText', wash: 'primaryWash' },
@@ -80,11 +84,7 @@ const StepRow = memo(function StepRow({ step, steps, index, height }: StepRowPro
     <Animated.View
       accessible
       testID="run-step"
-      style={[
-        styles.row,
-        { height, backgroundColor: colors[wash] },
-        { transitionProperty: 'backgroundColor', transitionDuration: motion.stickReturnMs },
-      ]}
+      style={[styles.row, { height, backgroundColor: colors[wash] }, step.waitMs >= FADES_FROM_MS && FADE]}
     >
       <View role={mark && 'img'} aria-label={mark && t(`autoRun.marks.${mark}`)}>
         <Icon glyph={icon} color={ink} />

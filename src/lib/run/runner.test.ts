@@ -112,6 +112,17 @@ describe('timing', () => {
     expect(transport.written.slice(sent).join('')).toMatch(/^[AB]?S$/);
   });
 
+  test('waits count from the end of a lead-in, in which Stop already works', async () => {
+    const { start, runner, times, transport } = await setUp();
+    start('AB', 100, { leadInMs: 250 });
+    await pass(1000);
+    expect(times).toEqual([250, 350]);
+    start('C', 100, { leadInMs: 250 });
+    runner.stop();
+    await pass(1000);
+    expect(transport.written.join('')).toBe('ABS');
+  });
+
   test('a loop with nothing in it finishes', async () => {
     const { start, latest } = await setUp();
     start('', 0, { rounds: LOOP });

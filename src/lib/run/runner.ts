@@ -22,6 +22,8 @@ export interface RunPlan {
   name?: string;
   /** A number of rounds, or `LOOP`. */
   rounds: number;
+  /** A wait before the first step. */
+  leadInMs?: number;
   /** Sent if the run ends early. */
   stopLines: readonly string[];
   /** One round. Each step is drawn only when it is due. */
@@ -71,7 +73,9 @@ export class Runner {
   }
 
   private async play(run: Run): Promise<void> {
-    const { rounds, steps } = run.plan;
+    const { rounds, steps, leadInMs } = run.plan;
+    if (leadInMs) await this.waitUntil(performance.now() + leadInMs);
+    if (run.end) return;
     const schedule = new Schedule(performance.now());
     for (let round = 1; rounds === LOOP || round <= rounds; round += 1) {
       let isEmpty = true;
