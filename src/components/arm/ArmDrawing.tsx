@@ -1,5 +1,5 @@
 import { memo, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import Animated, {
   useAnimatedProps,
   useDerivedValue,
@@ -15,7 +15,7 @@ import { armFigure, BASE_SCALE, FLOOR_RADIUS, FLOOR_TILT, VIEW_BOX, type ArmFigu
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** Follows the arm's position through a shared value, so a move renders nothing. */
-export const ArmDrawing = memo(function ArmDrawing() {
+export const ArmDrawing = memo(function ArmDrawing({ style }: Pick<ViewProps, 'style'>) {
   const t = useT();
   const colors = useColors();
   const { position } = useApp().arm;
@@ -39,7 +39,7 @@ export const ArmDrawing = memo(function ArmDrawing() {
   const ring = (radius: number) => ({ rx: radius, ry: radius * FLOOR_TILT });
 
   return (
-    <View accessible role="img" aria-label={t('arm.drawing')} style={StyleSheet.absoluteFill}>
+    <View accessible role="img" aria-label={t('arm.drawing')} style={style}>
       <Svg viewBox={VIEW_BOX} width="100%" height="100%">
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Ellipse {...ring(FLOOR_RADIUS)} fill={colors.primaryWash} stroke={colors.border} />

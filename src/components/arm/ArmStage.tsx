@@ -16,7 +16,7 @@ import { useJoint } from './useJoint';
 export const ArmStage = memo(function ArmStage() {
   return (
     <Card style={styles.stage}>
-      <ArmDrawing />
+      <ArmDrawing style={styles.drawing} />
       <Readouts ids={JOINTS.slice(0, 3)} alignItems="flex-start" />
       <NowPlaying />
       <Readouts ids={JOINTS.slice(3)} alignItems="flex-end" />
@@ -66,6 +66,7 @@ function NowPlaying() {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, flexDirection: 'row', gap: 0, paddingVertical: space.xs, overflow: 'hidden' },
+  drawing: { position: 'absolute', top: 0, bottom: 0, start: '15%', end: '15%' },
   readouts: { width: '26%', justifyContent: 'space-evenly' },
   nowPlaying: { flex: 1, alignItems: 'center', paddingTop: space.xs },
 });

@@ -40,7 +40,7 @@ export function PoseList() {
   ];
   return (
     <>
-      <EarlyEnd source="arm" />
+      <EarlyEnd source="arm" title={t('autoRun.endedEarly')} />
       <Row gap="gap" align="stretch">
         <Column fill>
           <ListCard>

@@ -9,6 +9,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { shareDone } from '@/lib/run/progress';
 import { LOOP, type Step } from '@/lib/run/sequence';
 import { radius, space } from '@/theme/theme';
+import { EarlyEnd } from './EarlyEnd';
 import { StopLines } from './StopLines';
 
 export function RunProgress({ steps }: { steps: Step[] }) {
@@ -32,6 +33,7 @@ export function RunProgress({ steps }: { steps: Step[] }) {
           </Text>
         )}
       </Row>
+      <EarlyEnd source="autoRun" />
       <View style={styles.rail}>
         <View style={[styles[state ?? 'running'], { width: `${shareDone(run, steps) * 100}%` }]} />
       </View>

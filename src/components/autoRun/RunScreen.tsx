@@ -1,16 +1,19 @@
 import { Redirect } from 'expo-router';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { ControlScreen } from '@/components/controls/ControlScreen';
 import { KeepAwake } from '@/components/controls/KeepAwake';
 import { StopButton } from '@/components/controls/StopButton';
+import { ConnectionChip } from '@/components/link/ConnectionChip';
+import { ConnectionProblem } from '@/components/link/LinkProblem';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { icons } from '@/components/ui/icons';
+import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { useApp, useIsConnected } from '@/hooks/useApp';
 import { useWindowShape } from '@/hooks/useLayout';
 import { useT } from '@/hooks/useLocale';
-import { EarlyEnd } from './EarlyEnd';
+import { space } from '@/theme/theme';
 import { RunProgress } from './RunProgress';
 import { RunSteps } from './RunSteps';
 import { useRunningSource } from './useRun';
@@ -41,15 +44,22 @@ export function RunScreen() {
     </ButtonRow>
   );
   return (
-    <ControlScreen title={sequence.name} footer={footer} fixed>
+    <Screen title={sequence.name} status={<ConnectionChip />} footer={footer} fixed>
       {isRunning && <KeepAwake />}
-      <Column gap="gap" fill style={isShort && { flexDirection: 'row' }}>
-        <Column gap="gap" fill={isShort}>
+      <Column gap="gap" fill style={isShort && styles.sideways}>
+        <ScrollView style={isShort ? styles.beside : styles.above} contentContainerStyle={styles.summary}>
+          <ConnectionProblem />
           <RunProgress steps={sequence.steps} />
-          <EarlyEnd source="autoRun" />
-        </Column>
+        </ScrollView>
         <RunSteps steps={sequence.steps} />
       </Column>
-    </ControlScreen>
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sideways: { flexDirection: 'row' },
+  beside: { flex: 1 },
+  above: { flexGrow: 0, maxHeight: '70%' },
+  summary: { gap: space.gap },
+});
