@@ -21,7 +21,7 @@ export const icons = {
   drag: glyph('line.3.horizontal', 'drag_handle'),
   play: glyph('play', 'play_arrow'),
   pause: glyph('pause', 'pause'),
-  stop: glyph('stop', 'stop'),
+  stop: glyph('stop.circle', 'stop_circle'),
   retry: glyph('arrow.clockwise', 'refresh'),
   send: glyph('paperplane', 'send'),
   show: glyph('eye', 'visibility'),
