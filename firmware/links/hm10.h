@@ -1,5 +1,4 @@
 // The HM-10 is on the hardware serial port, because SoftwareSerial loses bytes and shakes servos.
-const long HM10_BAUD = 9600;  // Modules with firmware V700 or later start at 115200.
 
 // Gives up rather than wait for room, since commands would pile up meanwhile.
 bool sendToAll(const String &lines) {
@@ -12,7 +11,7 @@ bool sendToAll(const String &lines) {
 void setup() {
   setupProject();
   partialLine.reserve(LONGEST_LINE);
-  Serial.begin(HM10_BAUD);
+  Serial.begin(9600);  // An HM-10 with firmware V700 or later starts at 115200.
 }
 
 void loop() {

@@ -67,6 +67,8 @@ class HostBoard {
   at = (group, event = 'duty') => wiredPins(this.build, group).map((pin) => this.latest(event)[pin]);
 }
 
+export const isTurning = (board) => board.at('MOTOR_PINS').some((duty) => duty !== 0);
+
 /** Reads pin numbers back from the names that the wiring page shows. */
 export function wiredPins(build, group) {
   const { pinName } = BOARDS[build.board].chip;

@@ -5,12 +5,11 @@ import { parseAddress } from '@/lib/devices/host';
 import { wifiFormValues } from '@/lib/devices/wifiForm';
 import { chooseProfile } from '@/lib/link/ble/profiles';
 import { parseLinkLine, PING_LINE, proofLine } from '@/lib/link/linkLines';
-import { startBoard, WIFI } from './hostBoard';
+import { isTurning, startBoard, WIFI } from './hostBoard';
 import { connect, HttpPhone, pairingsOf, SocketPhone } from './phones';
 
 const PAIRINGS = pairingsOf(...READY_CONTROLS);
 const [HM10_CAR, ESP32_BLE_CAR] = pairingsOf('car');
-const isTurning = (board) => board.at('MOTOR_PINS').some((duty) => duty !== 0);
 
 test.each(PAIRINGS)('$project on $board greets and answers pings over $transport', async (pairing) => {
   const { phone, greeting } = await connect(pairing);
@@ -32,6 +31,14 @@ describe.each([HM10_CAR, ESP32_BLE_CAR])('BLE on $board', (pairing) => {
     for (const character of 'V:123\r\n') await phone.write(character);
     await phone.write('F\nS\nB\n');
     expect(board.at('MOTOR_PINS')).toEqual([0, 123, 0, 123]);
+  });
+
+  test('ignores a cut line that the app cancels, and obeys the release behind it', async () => {
+    const { board, phone } = await connect(pairing);
+    await phone.send('F', 'V:2\x18');
+    expect(board.at('MOTOR_PINS')).toEqual([200, 0, 200, 0]);
+    await phone.send('S');
+    expect(isTurning(board)).toBe(false);
   });
 
   test('drops half a line that a broken connection left behind, and a line with noise in it', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { PING_LINE } from '@/lib/link/linkLines';
 import { resolveBindings } from '@/lib/wire/bindings';
+import { isTurning } from './hostBoard';
 import { connect, pairingsOf } from './phones';
 
 const car = resolveBindings('car');
@@ -10,7 +11,6 @@ const arm = resolveBindings('arm');
 
 const motors = (board) => board.at('MOTOR_PINS');
 const angles = (board) => board.at('SERVO_PINS', 'angle');
-const isTurning = (board) => motors(board).some((duty) => duty !== 0);
 
 /** Sends each line, and checks what the parts then get. */
 async function expectEach({ board, phone }, readParts, steps) {

@@ -16,8 +16,7 @@ const END_COLUMN = { flex: 2 };
 
 function endsOf({ to, end, inSeries, toGround }: Wire, t: Translate): string[] {
   if (to === 'supply') return [t('learn.wiring.supplyPlus')];
-  const through = (pin: string, resistor: string) =>
-    t('learn.wiring.through', { pin: leftToRight(pin), resistor: leftToRight(resistor) });
+  const through = (pin: string, resistor: string) => t('learn.wiring.through', { pin, resistor });
   return [
     inSeries ? through(end, inSeries) : leftToRight(end),
     ...(toGround ? [through('GND', toGround)] : []),
