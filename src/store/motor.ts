@@ -63,6 +63,8 @@ export async function openMotor({ vault, link, notices }: StoreContext) {
     },
     settleServo(id: ServoId, angle: number): void {
       servos.update(id, { angle });
+      // A drag also settles when the link drops under it.
+      if (link.status.state !== 'connected') return;
       store.setState(({ sentAngles }) => ({ sentAngles: { ...sentAngles, [id]: angle } }));
     },
   });

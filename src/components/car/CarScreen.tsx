@@ -77,10 +77,13 @@ const styles = StyleSheet.create({
   nose: { borderTopLeftRadius: OUTER_RADIUS, borderTopRightRadius: OUTER_RADIUS },
   tail: { borderBottomLeftRadius: OUTER_RADIUS, borderBottomRightRadius: OUTER_RADIUS },
   stop: {
-    flex: 0.7,
+    flex: 0.85,
+    aspectRatio: 1,
+    maxHeight: '100%',
+    alignSelf: 'center',
     flexDirection: 'column',
     gap: space.xs,
     paddingHorizontal: space.xs,
-    borderRadius: radius.card,
+    borderRadius: radius.round,
   },
 });

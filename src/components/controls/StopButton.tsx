@@ -1,6 +1,4 @@
-import type { StyleProp, ViewStyle } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { icons } from '@/components/ui/icons';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useHaptics } from '@/hooks/useHaptics';
 import { endEveryHold } from '@/hooks/useHold';
@@ -33,7 +31,7 @@ export function StopButton({ onPress, disabled = false, style }: StopButtonProps
       onPress={stop}
       style={[styles.button, style]}
     >
-      <Icon glyph={icons.stop} color="onPrimary" />
+      <View style={styles.mark} />
       <Text variant="cardTitle" color="onPrimary" centered style={styles.label}>
         {t('common.stop')}
       </Text>
@@ -49,5 +47,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xs,
     backgroundColor: colors.dangerFill,
   },
+  mark: { width: 14, height: 14, borderRadius: 3, backgroundColor: colors.onPrimary },
   label: { flexShrink: 1 },
 }));

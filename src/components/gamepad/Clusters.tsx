@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { HoldPad } from '@/components/controls/HoldPad';
 import { HEADING_ICONS, type Heading, type Steering } from '@/components/controls/useSteering';
@@ -8,7 +8,7 @@ import { useApp, useIsConnected } from '@/hooks/useApp';
 import { useBindings } from '@/hooks/useBindings';
 import { themedStyles } from '@/hooks/useTheme';
 import { PadGroup } from '@/lib/controls/padGroup';
-import { radius } from '@/theme/theme';
+import { DISABLED_OPACITY, radius, space } from '@/theme/theme';
 
 /** Round keys can be larger than a third of their cluster without touching. */
 const FACE_BUTTON_SHARE = 0.36;
@@ -19,35 +19,45 @@ function cell(side: number, key: number, column: number, row: number): ViewStyle
   return { position: 'absolute', width: key, height: key, left: column * step, top: row * step };
 }
 
-export function DirectionPad({ side, steering }: { side: number; steering: Steering }) {
+/** The round well that four keys sit in. */
+function Cluster({ side, children }: PropsWithChildren<{ side: number }>) {
   const styles = useStyles();
-  const key = (heading: Heading, column: number, row: number) => (
-    <HoldPad {...steering.pad(heading)} style={[cell(side, side / 3, column, row), styles.arrow]}>
-      <Icon glyph={HEADING_ICONS[heading]} size={26} />
-    </HoldPad>
-  );
+  const isConnected = useIsConnected();
   return (
     <View style={{ width: side, height: side }}>
-      <View style={styles.plate} />
-      {key('forward', 1, 0)}
-      {key('left', 0, 1)}
-      {key('right', 2, 1)}
-      {key('back', 1, 2)}
+      <View style={[styles.well, !isConnected && styles.disabled]} />
+      {children}
     </View>
   );
 }
 
-export function FaceButtons({ side }: { side: number }) {
+export function DirectionPad({ side, steering }: { side: number; steering: Steering }) {
   const styles = useStyles();
+  const tip = side / 7;
+  const key = (heading: Heading, column: number, row: number, shape: ViewStyle) => (
+    <HoldPad {...steering.pad(heading)} style={[cell(side, side / 3, column, row), styles.arrow, shape]}>
+      <Icon glyph={HEADING_ICONS[heading]} size={26} />
+    </HoldPad>
+  );
+  return (
+    <Cluster side={side}>
+      {key('forward', 1, 0, { borderTopLeftRadius: tip, borderTopRightRadius: tip })}
+      {key('left', 0, 1, { borderTopLeftRadius: tip, borderBottomLeftRadius: tip })}
+      {key('right', 2, 1, { borderTopRightRadius: tip, borderBottomRightRadius: tip })}
+      {key('back', 1, 2, { borderBottomLeftRadius: tip, borderBottomRightRadius: tip })}
+    </Cluster>
+  );
+}
+
+export function FaceButtons({ side }: { side: number }) {
   const at = (column: number, row: number) => cell(side, side * FACE_BUTTON_SHARE, column, row);
   return (
-    <View style={{ width: side, height: side }}>
-      <View style={styles.plate} />
+    <Cluster side={side}>
       <FaceButton name="a" place={at(1, 2)} />
       <FaceButton name="b" place={at(2, 1)} />
       <FaceButton name="x" place={at(0, 1)} />
       <FaceButton name="y" place={at(1, 0)} />
-    </View>
+    </Cluster>
   );
 }
 
@@ -74,7 +84,13 @@ function FaceButton({ name, place }: { name: 'a' | 'b' | 'x' | 'y'; place: ViewS
 }
 
 const useStyles = themedStyles((colors) => ({
-  plate: { position: 'absolute', inset: '12%', borderRadius: radius.round, backgroundColor: colors.divider },
-  arrow: { borderRadius: radius.tile },
+  well: {
+    position: 'absolute',
+    inset: -space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.raised,
+  },
+  disabled: { opacity: DISABLED_OPACITY },
+  arrow: { borderRadius: radius.field },
   round: { borderRadius: radius.round },
 }));

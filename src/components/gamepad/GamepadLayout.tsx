@@ -16,7 +16,7 @@ export function GamepadLayout({ width, height }: { width: number; height: number
   const steering = useSteering('gamepad');
   const isOneRow = width > height && width >= 4 * CLUSTER.min;
   const [columns, rows] = isOneRow ? [4, 1] : [2, 2];
-  const room = Math.min((width - (columns - 1) * space.gap) / columns, (height - TRIMMINGS) / rows);
+  const room = Math.min((width - (columns - 1) * space.md) / columns, (height - TRIMMINGS) / rows);
   const side = Math.floor(clamp(room, CLUSTER.min, CLUSTER.max));
 
   const directionPad = <DirectionPad side={side} steering={steering} />;
@@ -26,13 +26,16 @@ export function GamepadLayout({ width, height }: { width: number; height: number
 
   // The sticks lie where the thumbs rest, and the keys a short swing inward.
   if (isOneRow) {
-    const drop = { paddingTop: clamp(height - TRIMMINGS - side, 0, side / 2) + space.lg };
+    const drop = {
+      paddingTop: clamp(height - TRIMMINGS - side, 0, side / 2) + space.md,
+      paddingBottom: space.sm,
+    };
     return (
       <Column justify="flex-end" style={StyleSheet.absoluteFill}>
         <StopButton {...steering.stop} style={styles.stopBetween} />
         <Row gap="none" align="flex-start" justify="space-between">
           {leftStick}
-          <Row gap="none" justify="space-around" fill style={drop}>
+          <Row gap="none" justify="space-evenly" fill style={drop}>
             {directionPad}
             {faceButtons}
           </Row>

@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Stack';
 import { useApp, useIsConnected } from '@/hooks/useApp';
 import { useBindings } from '@/hooks/useBindings';
 import { useHaptics } from '@/hooks/useHaptics';
+import { useWindowShape } from '@/hooks/useLayout';
 import { useT } from '@/hooks/useLocale';
 import type { MotorDirection } from '@/lib/controls/motorDrive';
 import { speedRange, standstill } from '@/lib/controls/speed';
@@ -24,6 +25,7 @@ export function MotorCard() {
   const t = useT();
   const { motor } = useApp();
   const haptic = useHaptics();
+  const { isShort } = useWindowShape();
   const disabled = !useIsConnected();
   const bindings = useBindings('motor');
   const speed = useStore(motor, (state) => state.speed);
@@ -53,9 +55,11 @@ export function MotorCard() {
           onChange={(next) => motor.setSpeed(next, bindings)}
           onSettle={motor.settleSpeed}
         >
-          <Row justify="center">
-            <Dial position={position} scale={range} dimmed={disabled} />
-          </Row>
+          {!isShort && (
+            <Row justify="center">
+              <Dial position={position} scale={range} dimmed={disabled} />
+            </Row>
+          )}
         </Slider>
         <Segmented
           label={t('motor.direction')}

@@ -5,6 +5,7 @@ import { StopButton } from '@/components/controls/StopButton';
 import { Button } from '@/components/ui/Button';
 import { icons } from '@/components/ui/icons';
 import { Section } from '@/components/ui/Section';
+import { Row } from '@/components/ui/Stack';
 import { useApp, useIsConnected } from '@/hooks/useApp';
 import { useBindings } from '@/hooks/useBindings';
 import { useT } from '@/hooks/useLocale';
@@ -42,9 +43,11 @@ function Servos() {
   const freeId = SERVO_IDS.find((id) => !servos.some((servo) => servo.id === id));
   return (
     <Section title={t('motor.servos')}>
-      {servos.map((servo) => (
-        <ServoCard key={servo.id} servo={servo} onEdit={setEditedId} />
-      ))}
+      <Row gap="gap" align="stretch" wrap>
+        {servos.map((servo) => (
+          <ServoCard key={servo.id} servo={servo} onEdit={setEditedId} />
+        ))}
+      </Row>
       {freeId && (
         <Button
           icon={icons.add}

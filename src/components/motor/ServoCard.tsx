@@ -16,6 +16,8 @@ import { centreOf, type Servo, type ServoId } from '@/lib/controls/servo';
 import { ANGLE_RANGE } from '@/lib/wire/bindings';
 import { Dial } from './Dial';
 
+const TWO_ABREAST_WHEN_WIDE = { flexBasis: 300, flexGrow: 1, flexShrink: 1 };
+
 export const ServoCard = memo(function ServoCard({
   servo,
   onEdit,
@@ -42,7 +44,7 @@ export const ServoCard = memo(function ServoCard({
   }
 
   return (
-    <Card testID={id}>
+    <Card testID={id} style={TWO_ABREAST_WHEN_WIDE}>
       <Slider
         label={name}
         hint={isSent ? undefined : t('controls.notSent')}
