@@ -159,7 +159,8 @@ describe('echoes', () => {
 
   test('an echo puts no spike in a sensor that shares its key', async () => {
     const { send, print, values } = await open();
-    await print('v=3.3');
+    send('V:200');
+    await print('V:200', 'v=3.3');
     send('V:0');
     await print('V:0');
     expect(values('v')).toEqual([3.3]);

@@ -132,7 +132,7 @@ export function Chart({ view, printedDecimals, isStale, height, ...props }: Char
                 testID="chart-point"
                 style={[
                   styles.flag,
-                  mark.x > width / 2 ? { right: width - mark.x + space.gap } : { left: mark.x + space.gap },
+                  mark.x > width / 2 ? { end: width - mark.x + space.gap } : { start: mark.x + space.gap },
                 ]}
               >
                 <Text variant="mono">{valueAt(markedIndex)}</Text>
@@ -160,7 +160,7 @@ function AxisLabel({ text }: { text: string }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  chart: { flexDirection: 'row', gap: space.sm, paddingRight: space.xs },
+  chart: { flexDirection: 'row', gap: space.sm, paddingEnd: space.xs },
   values: { flexDirection: 'column-reverse', alignItems: 'flex-end', justifyContent: 'space-between' },
   flag: {
     position: 'absolute',

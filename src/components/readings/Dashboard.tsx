@@ -19,7 +19,7 @@ const MIN_CELL_WIDTH = 160;
 const CLOCK_TICK_MS = 1000;
 const NO_SAMPLES: readonly Sample[] = [];
 
-/** The chart and the tiles. Nothing else on the screen renders when a reading arrives. */
+/** The chart and the tiles, apart from the screen's frame so that a reading does not render that too. */
 export function Dashboard() {
   const { isShort } = useWindowShape();
   const { fontScale } = useWindowDimensions();

@@ -17,11 +17,7 @@ const ICONS: [keyOrUnit: RegExp, Glyph][] = [
 export function tileView(tile: SensorTile, latest: Latest | undefined, { t, formatNumber }: Locale) {
   const { unit, decimals } = formatOf(tile, latest);
   const kind = wellKnown(tile.key)?.kind;
-  function format(value: number, extraDecimals = 0): string {
-    const places = decimals + extraDecimals;
-    // A small negative value would otherwise round to "-0".
-    return formatNumber(Number(value.toFixed(places)) === 0 ? 0 : value, places);
-  }
+  const format = (value: number, extraDecimals = 0) => formatNumber(value, decimals + extraDecimals);
   return {
     label: tile.label || (kind ? t(`readings.${kind}`) : tile.key),
     icon: ICONS.find(([pattern]) => pattern.test(`${tile.key} ${unit}`))?.[1] ?? icons.readings,

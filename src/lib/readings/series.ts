@@ -42,7 +42,7 @@ export function withArrivals(before: Series, arrivals: readonly Arrival[]): Seri
       tiles = [...tiles, newTile(arrival)];
       tiled.add(key);
     }
-    const continues = last?.live === true && (arrival.unit === last.unit || arrival.unit === '');
+    const continues = last !== undefined && continuesFrom(last, arrival);
     const unit = continues ? last.unit : arrival.unit;
     // JSON drops the zero of 23.0, and a figure that changes its width is hard to read.
     const decimals = Math.max(arrival.decimals, continues ? last.decimals : 0);
@@ -61,5 +61,15 @@ export function withArrivals(before: Series, arrivals: readonly Arrival[]): Seri
 /** The answer `lamp=1` may be all that a board says of its lamp. The echo of `temp=25` is no temperature. */
 function mayBeState(echo: Arrival, last: Latest | undefined): boolean {
   if (!last?.live || last.isEcho || echo.at - last.at > SPEAKS_FOR_ITSELF_MS) return true;
-  return [echo, last].every(({ value }) => value === 0 || value === 1);
+  return areOnOrOff(echo, last);
+}
+
+/** A chart starts afresh after a restart, with a new unit, and when a sensor takes over from echoes. */
+function continuesFrom(last: Latest, arrival: Arrival): boolean {
+  if (last.isEcho && !arrival.isEcho && !areOnOrOff(last, arrival)) return false;
+  return last.live && (arrival.unit === last.unit || arrival.unit === '');
+}
+
+function areOnOrOff(...samples: Sample[]): boolean {
+  return samples.every(({ value }) => value === 0 || value === 1);
 }
