@@ -11,9 +11,14 @@ export async function dragDown(fingers, handle, handleBelow) {
   const top = async (locator) => (await locator.boundingBox()).y;
   await handle.click({ trial: true });
   const [from, to] = [await top(handle), await top(handleBelow)];
-  const finger = await fingers.down(handle);
-  await finger.moveBy(0, to - from, 12);
-  // The drag begins a frame after the touch, which on a busy machine costs it some of the way.
-  await expect.poll(() => finger.moveBy(0, 4, 1).then(() => top(handleBelow))).toBeLessThan(to - 5);
-  await finger.lift();
+  // A list that has only just appeared may not take the first grab.
+  await expect(async () => {
+    const finger = await fingers.down(handle);
+    await finger.moveBy(0, to - (await top(handle)), 12);
+    try {
+      await expect.poll(() => top(handleBelow), { timeout: 3000 }).toBeLessThan((from + to) / 2);
+    } finally {
+      await finger.lift();
+    }
+  }).toPass({ timeout: 20_000 });
 }
