@@ -69,6 +69,7 @@ export async function openApp(services: Services) {
     openSequences(context, stores.bindings),
   ]);
   const connection = createConnection(context, stores.devices);
+  stores.switches.follow(stores.readings);
   announceLinkTrouble(context);
   services.lifecycle.onActiveChange((isActive) => {
     link.setActive(isActive);
@@ -86,7 +87,8 @@ export async function openApp(services: Services) {
     connection,
     async deleteAllData(): Promise<void> {
       await connection.disconnect();
-      await Promise.all([vault.wipe(), stores.devices.tokens.removeAll()]);
+      // Tokens first: a device whose save is waiting for the keychain would otherwise land after the wipe.
+      await stores.devices.tokens.removeAll().finally(() => vault.wipe());
     },
   };
 }

@@ -105,10 +105,11 @@ test('acceptance 12: Delete all data asks first, disconnects and empties the app
     switches: { items: [{ ...mine, onCmd: '1', offCmd: '0', readingKey: '', state: false }] },
     arm: { poses: [{ ...mine, angles: Array(6).fill(90) }] },
     voice: { phrases: [{ ...mine, phrase: 'Mine', command: 'F' }] },
+    readings: { tiles: [{ ...mine, key: 'temp', hidden: false }] },
     sequences: { items: [{ ...mine, steps: [], repeat: 1 }] },
   });
   async function expectInEveryList(visible) {
-    for (const name of ['Switches', 'Robot arm', 'Voice', 'Auto run']) {
+    for (const name of ['Switches', 'Robot arm', 'Voice', 'Readings', 'Auto run']) {
       await app.button(name).click();
       if (!visible && name !== 'Auto run') await app.button('Continue without connecting').click();
       await expect(page.getByRole('heading', { name }).first()).toBeVisible();

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { RunningBanner } from '@/components/autoRun/RunningBanner';
 import { ConnectionChip } from '@/components/link/ConnectionChip';
 import { ConnectionProblem } from '@/components/link/LinkProblem';
-import { Logo } from '@/components/shell/Logo';
+import { TopBarLogo } from '@/components/shell/Logo';
 import { ListCard } from '@/components/ui/Card';
 import { icons } from '@/components/ui/icons';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -11,7 +11,6 @@ import { Section } from '@/components/ui/Section';
 import { useT } from '@/hooks/useLocale';
 import { useOpenControl } from '@/hooks/useOpenControl';
 import { READY_CONTROLS } from '@/lib/controls/readyControls';
-import { space } from '@/theme/theme';
 import { PanelsSection } from './PanelsSection';
 import { Tile, TileGrid } from './Tile';
 
@@ -27,14 +26,10 @@ const TOOLS = [
 export function HomeScreen() {
   const t = useT();
   const openControl = useOpenControl();
-  const logo = (
-    <View style={{ marginEnd: space.xs }}>
-      <Logo size={32} />
-    </View>
-  );
   return (
-    <Screen title={t('common.appName')} leading={logo} status={<ConnectionChip />}>
+    <Screen title={t('common.appName')} leading={<TopBarLogo />} status={<ConnectionChip />}>
       <ConnectionProblem />
+      <RunningBanner />
       <Section title={t('home.controls')}>
         <TileGrid>
           {READY_CONTROLS.map((control) => (

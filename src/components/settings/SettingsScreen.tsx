@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { Version } from '@/components/shell/Version';
+import { lineEndingOptions } from '@/components/terminal/lineEndingOptions';
 import { ListCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -34,11 +35,7 @@ export function SettingsScreen() {
           <ChoiceRow
             label={t('settings.lineEnding.title')}
             hint={t('settings.lineEnding.hint')}
-            options={[
-              { value: 'none', label: t('settings.lineEnding.none') },
-              { value: 'lf', label: '\\n' },
-              { value: 'crlf', label: '\\r\\n' },
-            ]}
+            options={lineEndingOptions(t)}
             value={current.lineEnding}
             onChange={(lineEnding) => settings.setState({ lineEnding })}
           />

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { ReadyControlScreen } from '@/components/controls/ReadyControlScreen';
 import { Button } from '@/components/ui/Button';
@@ -15,11 +15,10 @@ import { SwitchSheet } from './SwitchSheet';
 export function SwitchesScreen() {
   const t = useT();
   const haptic = useHaptics();
-  const { switches, readings, notices } = useApp();
+  const { switches, notices } = useApp();
   const isConnected = useIsConnected();
   const count = useStore(switches, ({ items }) => items.length);
   const [sheet, setSheet] = useState<{ item?: SwitchItem }>();
-  useEffect(() => switches.follow(readings), [switches, readings]);
 
   function add() {
     if (count < MAX_SWITCHES) setSheet({});

@@ -13,6 +13,7 @@ import { useWindowShape } from '@/hooks/useLayout';
 import { useT } from '@/hooks/useLocale';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { commandSchema, LINE_ENDINGS } from '@/lib/wire/command';
+import { lineEndingOptions } from './lineEndingOptions';
 
 const schema = v.object({ command: commandSchema });
 
@@ -73,11 +74,7 @@ export function CommandBar({ onSend }: { onSend(): void }) {
           <View style={{ flexGrow: 1, maxWidth: '100%' }}>
             <Segmented
               label={t('terminal.ending')}
-              options={[
-                { value: 'none', label: t('settings.lineEnding.none') },
-                { value: 'lf', label: '\\n' },
-                { value: 'crlf', label: '\\r\\n' },
-              ]}
+              options={lineEndingOptions(t)}
               value={ending}
               onChange={setEnding}
             />

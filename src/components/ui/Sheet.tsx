@@ -1,4 +1,4 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -23,12 +23,20 @@ export interface SheetProps {
   footer?: ReactNode;
 }
 
-/** An overlay that is open for as long as it is rendered. Show one at a time: iOS refuses a sibling. */
+const CoverContext = createContext<((isCovered: boolean) => void) | undefined>(undefined);
+
+/** An overlay that is open while it is rendered. A second one goes inside the first: iOS refuses a sibling. */
 export function Sheet({ title, onClose, footer, children }: PropsWithChildren<SheetProps>) {
   const styles = useStyles();
   const { t, direction } = useLocale();
   const insets = useSafeAreaInsets();
   const { isWide } = useWindowShape();
+  const [isCovered, setCovered] = useState(false);
+  const coverParent = use(CoverContext);
+  useEffect(() => {
+    coverParent?.(true);
+    return () => coverParent?.(false);
+  }, [coverParent]);
   const shown = useSharedValue(0);
   useEffect(() => shown.set(withTiming(1, { duration: motion.overlayMs })), [shown]);
   const fade = useAnimatedStyle(() => ({ opacity: shown.get() }));
@@ -49,6 +57,7 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
@@ -65,7 +74,7 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
                 <IconButton icon={icons.close} label={t('common.close')} onPress={onClose} />
               </Row>
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
+                <CoverContext value={setCovered}>{children}</CoverContext>
               </ScrollView>
               <FailureWhileOpen />
               {footer ? <Column style={styles.footer}>{footer}</Column> : null}

@@ -4,6 +4,7 @@ import { packMessage } from '../text/message';
 import { optionalCommandSchema } from '../wire/command';
 import { newDeviceBasics, POLL_INTERVAL_RANGE_MS, type WifiDevice } from './device';
 import { parseAddress, PORT_RANGE } from './host';
+import { tokenSchema } from './token';
 
 const MAX_TOKEN_LENGTH = 1024;
 const MAX_PATH_LENGTH = 200;
@@ -31,11 +32,7 @@ const fieldsSchema = v.object({
     v.transform((path) => (path.startsWith('/') ? path : `/${path}`)),
   ),
   tls: v.boolean(),
-  // A header holds printable ASCII alone.
-  token: v.pipe(
-    textSchema(MAX_TOKEN_LENGTH),
-    v.regex(/^[\x20-\x7e]*$/, packMessage('devices.form.tokenInvalid')),
-  ),
+  token: tokenSchema(MAX_TOKEN_LENGTH),
   ...pollFields,
 });
 

@@ -38,7 +38,10 @@ export function newTile({ key, name }: Reading): SensorTile {
 }
 
 /** The user's choice, else what the board printed, else what is usual for the key. */
-export function formatOf({ key, unit, decimals }: SensorTile, printed?: Quantity) {
+export function formatOf(
+  { key, unit, decimals }: Pick<SensorTile, 'key' | 'unit' | 'decimals'>,
+  printed?: Quantity,
+) {
   return {
     unit: unit ?? (printed?.unit || wellKnown(key)?.unit || ''),
     decimals: decimals ?? printed?.decimals ?? 0,

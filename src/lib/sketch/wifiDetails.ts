@@ -1,6 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
-import { textSchema } from '../text/fields';
+import { tokenSchema } from '../devices/token';
 import { packMessage } from '../text/message';
 
 const MAX_NETWORK_BYTES = 32;
@@ -18,10 +18,7 @@ function isPasswordLength(password: string): boolean {
 export const wifiDetailsSchema = v.object({
   network: v.pipe(v.string(), v.maxBytes(MAX_NETWORK_BYTES, packMessage('learn.code.networkTooLong'))),
   password: v.pipe(v.string(), v.check(isPasswordLength, packMessage('learn.code.passwordLength'))),
-  token: v.pipe(
-    textSchema(MAX_TOKEN_LENGTH),
-    v.regex(/^[\x20-\x7e]*$/, packMessage('devices.form.tokenInvalid')),
-  ),
+  token: tokenSchema(MAX_TOKEN_LENGTH),
 });
 
 export type WifiDetails = v.InferOutput<typeof wifiDetailsSchema>;

@@ -1,7 +1,8 @@
-import { useStore } from 'zustand';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/hooks/useApp';
 import { useLocale } from '@/hooks/useLocale';
+import { useStoreWhileShown } from '@/hooks/useStoreWhileShown';
+import { formatOf } from '@/lib/readings/tile';
 import { space } from '@/theme/theme';
 import { WidgetCard } from './WidgetCard';
 import type { WidgetProps } from './widgetProps';
@@ -20,8 +21,13 @@ export function LabelWidget({ widget: { label, sensorKey } }: Pick<WidgetProps<'
 
 function Readout({ sensorKey }: { sensorKey: string }) {
   const { t, formatNumber } = useLocale();
-  const reading = useStore(useApp().readings, ({ latest }) => latest.get(sensorKey));
-  const caption = reading?.live ? reading.unit : t('panels.waiting');
+  const { latest, tiles } = useStoreWhileShown(useApp().readings);
+  const reading = latest.get(sensorKey);
+  const { unit, decimals } = formatOf(
+    tiles.find(({ key }) => key === sensorKey) ?? { key: sensorKey },
+    reading,
+  );
+  const caption = reading?.live ? unit : t('panels.waiting');
   return (
     <>
       <Text
@@ -31,7 +37,7 @@ function Readout({ sensorKey }: { sensorKey: string }) {
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {reading ? formatNumber(reading.value, reading.decimals) : '–'}
+        {reading ? formatNumber(reading.value, decimals) : '–'}
       </Text>
       {caption ? (
         <Text variant="caption" color="secondaryText" centered>
