@@ -7,6 +7,5 @@ const files = require.context('./locales', true, /^(?!.*permissions).*\.json$/);
 export function loadCatalogue(language: LanguageCode): object {
   const folder = `./${language}/`;
   const paths = files.keys().filter((path) => path.startsWith(folder));
-  if (paths.length === 0) return loadCatalogue('en');
   return Object.fromEntries(paths.map((path) => [path.slice(folder.length, -'.json'.length), files(path)]));
 }

@@ -22,6 +22,8 @@ export interface SystemSettings {
 export interface Lifecycle {
   /** The app is inactive whenever touches may stop reaching it: a call, the app switcher, the shade. */
   onActiveChange(listener: (isActive: boolean) => void): () => void;
+  /** A window of the app's own has the focus, which is no leaving, until the returned function is called. */
+  lendFocus(): () => void;
 }
 
 /** The phone, as the app sees it. An entry point builds these and hands them to `startApp`. */

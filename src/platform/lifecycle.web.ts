@@ -1,6 +1,8 @@
 import type { Lifecycle } from '@/lib/services';
 
 export const lifecycle: Lifecycle = {
+  // A page's sheets are part of its one window.
+  lendFocus: () => () => undefined,
   onActiveChange(listener) {
     const listening = new AbortController();
     const { signal } = listening;

@@ -112,7 +112,7 @@ export async function openArm(
         if (!isFree) notices.show({ tone: 'danger', key: 'arm.nameTaken' });
         else if (checkRoom()) putBack();
       };
-      notices.show({ tone: 'info', key: 'common.deleted', params: { name }, undo });
+      notices.showDeleted(name, undo);
     },
 
     /** A hand on a slider takes the arm over from whatever is playing. */

@@ -92,12 +92,7 @@ export async function openLights({ vault, link, notices }: StoreContext) {
       else notices.show({ tone: 'danger', key: 'lights.favourites.full', params: { max: MAX_FAVOURITES } });
     },
     removeFavourite(colour: string): void {
-      notices.show({
-        tone: 'info',
-        key: 'common.deleted',
-        params: { name: colour },
-        undo: favourites.remove(colour),
-      });
+      notices.showDeleted(colour, favourites.remove(colour));
     },
   });
 }

@@ -11,7 +11,12 @@ export interface Notice extends Message {
 /** The toast to show. A new one takes the place of the last. */
 export function createNotices() {
   const store = createStore<{ latest?: Notice }>(() => ({}));
-  return Object.assign(store, { show: (latest: Notice) => store.setState({ latest }) });
+  const show = (latest: Notice) => store.setState({ latest });
+  return Object.assign(store, {
+    show,
+    showDeleted: (name: string, undo: () => void) =>
+      show({ tone: 'info', key: 'common.deleted', params: { name }, undo }),
+  });
 }
 
 export type Notices = ReturnType<typeof createNotices>;

@@ -30,8 +30,6 @@ export async function openSequences(
       () => stepsIn(id),
       (steps) => update(id, { steps }),
     );
-  const offerUndo = (name: string, undo: () => void) =>
-    notices.show({ tone: 'info', key: 'common.deleted', params: { name }, undo });
 
   /** Says so when there is none. */
   function checkRoom(id: string): boolean {
@@ -46,7 +44,7 @@ export async function openSequences(
 
     delete({ id, name }: Sequence): void {
       if (store.getState().lastRun?.id === id) runner.stop('autoRun');
-      offerUndo(name, remove(id));
+      notices.showDeleted(name, remove(id));
     },
 
     /** Adds or replaces a step, and puts it at `index`. */
@@ -61,7 +59,7 @@ export async function openSequences(
 
     deleteStep(id: string, step: Step): void {
       const putBack = stepActions(id).remove(step.id);
-      offerUndo(step.command, () => checkRoom(id) && putBack());
+      notices.showDeleted(step.command, () => checkRoom(id) && putBack());
     },
 
     run(sequence: Sequence, leadInMs = 0): void {

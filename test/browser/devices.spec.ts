@@ -214,3 +214,33 @@ test('the chip switches device and disconnects', async ({ app, board }) => {
   await app.button('Disconnect').click();
   await app.expectState('offline');
 });
+
+test('leaving a half-filled form asks first', async ({ app, page }) => {
+  await app.open('/');
+  await app.button('Devices').click();
+  await fillWifiForm({ app, page }, { Name: 'Garage' });
+  await app.goBack();
+  await app.button('Keep editing').click();
+  await expect(app.field('Name')).toHaveValue('Garage');
+  await app.goBack();
+  await app.button('Discard').click();
+  await expect(app.button('Car')).toBeVisible();
+});
+
+test('the offer to save a board waits for a sheet that was opened while it connected', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  await app.open('/devices');
+  await app.button('Scan').click();
+  await scanned(page, 'HM-10').waitFor();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await scanned(page, 'HM-10').click();
+  await app.chip.click();
+  await page.clock.resume();
+  await app.expectState('connected');
+  await expect(page.getByText('Keep this board?')).toHaveCount(0);
+  await app.button('Close').click();
+  await expect(page.getByText('Keep this board?')).toBeVisible();
+});

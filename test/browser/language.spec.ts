@@ -1,4 +1,5 @@
 import { readTexts } from '../support/catalogues';
+import { sequence } from '../support/runData';
 import { expect, expectReceived, test } from './fixtures';
 
 const [de, fr, ar, en] = ['de', 'fr', 'ar', 'en'].map(readTexts);
@@ -75,5 +76,37 @@ test.describe('in Arabic', () => {
     const finger = await fingers.down(page.getByTestId('stick-left'));
     await finger.moveBy(150, 0);
     await expect.poll(() => board.received.at(-1)).toBe('JL:100,0');
+  });
+});
+
+test('the picker changes the language at once, and a run goes on', async ({ app, page, board }) => {
+  await app.openConnected('/', board, {
+    sequences: { items: [sequence('Blink', ['1', '0'], 50, { repeat: 0 })] },
+  });
+  await app.button('Auto run').click();
+  await app.button('Run Blink').click();
+  await app.goBack();
+  await app.goBack();
+  await app.button('Settings').click();
+  await app.button('Language').click();
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+  await expect(page.getByRole('heading', { name: de['settings.title'] })).toBeVisible();
+  const sentSoFar = board.received.length;
+  await expect.poll(() => board.received.length).toBeGreaterThan(sentSoFar + 3);
+});
+
+test.describe('in German', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('acceptance 11: the parts column of a wiring page follows the phone’s language', async ({
+    app,
+    page,
+  }) => {
+    await app.open('/');
+    await app.button(de['learn.title']).click();
+    await page.getByText(de['learn.projects.car.title'], { exact: true }).click();
+    await page.getByRole('tab', { name: de['learn.tabs.wiring'] }).click();
+    await expect(page.getByTestId('parts-list')).toContainText('Motortreiber');
+    await expect(page.getByTestId('parts-list')).not.toContainText(/Motor driver|Resistor|Battery pack/);
   });
 });

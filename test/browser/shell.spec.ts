@@ -1,3 +1,5 @@
+import { pointIn } from '../support/fingers';
+import { sequence } from '../support/runData';
 import { expect, expectReceived, test } from './fixtures';
 
 test('Splash shows until the app is ready, and leads to Home', async ({ app, page }) => {
@@ -40,4 +42,28 @@ test('a crashed screen lets go of a held pad, and leads Home', async ({ app, pag
   await app.button('Go to Home').click();
   await expect(app.button('Gamepad')).toBeVisible();
   await app.expectState('connected');
+});
+
+test('a toast never stands between a finger and a pad', async ({ app, page, board, fingers }) => {
+  await app.openConnected('/car', board);
+  board.print('#stopped');
+  await expect(app.toast).toContainText('stopped its motors');
+  await expect.poll(async () => (await pointIn(app.toast)).y).toBeLessThan(page.viewportSize().height - 80);
+  await (await fingers.down(app.toast)).lift();
+  await expectReceived(board, ['B', 'S']);
+});
+
+test('a run shows on Home, and Stop on any screen ends it', async ({ app, page, board }) => {
+  await app.openConnected('/', board, { sequences: { items: [sequence('Patrol', ['F', 'L'], 600_000)] } });
+  await app.button('Auto run').click();
+  await app.button('Run Patrol').click();
+  await expectReceived(board, ['F']);
+  await app.goBack();
+  await app.goBack();
+  await expect(page.getByTestId('running-banner')).toContainText('Patrol');
+  await app.button('Car').click();
+  await app.button('Stop').tap();
+  await app.goBack();
+  await expect(page.getByTestId('running-banner')).toHaveCount(0);
+  expect(board.received.at(-1)).toBe('S');
 });

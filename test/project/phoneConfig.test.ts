@@ -56,6 +56,12 @@ describe('the generated Android manifest', () => {
   });
 });
 
+it('declares all twelve languages to both systems, each with its own permission prompts', () => {
+  expect(infoPlist.CFBundleLocalizations.join(' ')).toBe('ar de en es fr it ja ko pt ru tr zh-Hans');
+  expect(manifest.application[0].$['android:localeConfig']).toBe('@xml/locales_config');
+  expect(new Set(Object.values(config.locales).flatMap(({ ios }) => Object.values(ios))).size).toBe(12 * 4);
+});
+
 it('has its identifiers and the development client on both systems', () => {
   expect([config.ios.bundleIdentifier, config.android.package]).toEqual(['app.pinhelm', 'app.pinhelm']);
   expect(JSON.stringify(infoPlist.CFBundleURLTypes)).toContain('exp+pinhelm');

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { readTexts } from './catalogues';
 
 const common = { isDefault: true, createdAt: '2027-01-01T00:00:00.000Z' };
 
@@ -15,8 +16,12 @@ export function bleDevice({ id, name }, changes = {}) {
 /** Opens the app in a page, and finds the things that every screen has. */
 export function driveApp(page, siteUrl) {
   const chip = page.getByTestId('connection-chip');
-  const expectState = (state, timeout) =>
-    expect(chip.getByText(state, { exact: true })).toBeVisible({ timeout });
+
+  async function expectState(state, timeout) {
+    const texts = readTexts(await page.locator('html').getAttribute('lang'));
+    const word = texts[`link.state.${state === 'offline' ? 'idle' : state}`];
+    await expect(chip.getByText(word, { exact: true })).toBeVisible({ timeout });
+  }
 
   /** `stored` is the data of each topic at first launch, such as `{ settings: { theme: 'dark' } }`. */
   async function open(route, stored = {}) {

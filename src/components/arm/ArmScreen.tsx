@@ -16,6 +16,8 @@ import { PoseList } from './PoseList';
 import { PoseSheet } from './PoseSheet';
 
 const TABS = ['joints', 'poses'] as const;
+/** Room for three readouts in enlarged text. */
+const STAGE_MIN_HEIGHT = 156;
 
 /** The drawing and Stop stay in view while the joints and poses scroll. A tablet shows both lists. */
 export function ArmScreen() {
@@ -33,7 +35,7 @@ export function ArmScreen() {
   return (
     <ReadyControlScreen control="arm" fixed onOpenCommands={() => runner.stop('arm')}>
       <Column gap="gap" fill style={isSideways && styles.sideways}>
-        <Column gap="gap" style={{ flex: isSideways ? 0.85 : 0.45 }}>
+        <Column gap="gap" style={{ flex: isSideways ? 0.85 : 0.45, minHeight: STAGE_MIN_HEIGHT }}>
           <ArmStage />
           {isSideways && actions}
         </Column>

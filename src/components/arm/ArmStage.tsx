@@ -40,7 +40,7 @@ function Readout({ id }: { id: JointId }) {
   const { formatNumber } = useLocale();
   const { name, angle } = useJoint(id);
   // The sliders say the same in text of any size.
-  const fitted = { numberOfLines: 1, maxFontSizeMultiplier: 1 };
+  const fitted = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
   return (
     <>
       <Text {...fitted} variant="caption" color="secondaryText">

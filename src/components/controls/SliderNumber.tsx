@@ -1,8 +1,8 @@
-import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
 import * as v from 'valibot';
 import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import { FieldError, Input } from '@/components/ui/TextField';
 import { useHold } from '@/hooks/useHold';
 import { useLocale } from '@/hooks/useLocale';
@@ -10,6 +10,8 @@ import type { Range } from '@/lib/numbers';
 import { integerSchema } from '@/lib/text/fields';
 import { unpackMessage, type Message } from '@/lib/text/message';
 import { DISABLED_OPACITY, space } from '@/theme/theme';
+
+const NUMBER_WIDTH = 76;
 
 export interface SliderNumberHandle {
   /** Shows a number that a drag is passing, or without one, `value` again. */
@@ -44,6 +46,14 @@ export function SliderNumber({
   const [typed, setTyped] = useState<{ text: string; error?: Message }>();
   // As a hold, a half-typed speed is dropped by Stop, and not sent by the blur that follows it.
   const { begin, lift, isHeld } = useHold({ disabled, onEnd: () => setTyped(undefined) });
+  const input = useRef<TextInput>(null);
+  const width = NUMBER_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+
+  // Android's Back hides the keyboard with no blur, and the abandoned number would be sent by a later one.
+  useEffect(() => {
+    const hiding = Keyboard.addListener('keyboardDidHide', () => input.current?.isFocused() && lift());
+    return () => hiding.remove();
+  }, [lift]);
 
   useImperativeHandle(
     ref,
@@ -73,6 +83,7 @@ export function SliderNumber({
       <Row>
         {leading}
         <Input
+          ref={input}
           label={t('controls.exactValue', { name: label })}
           kind={range.min < 0 ? 'signedNumber' : 'number'}
           value={typed?.text ?? formatNumber(passing ?? value)}
@@ -83,7 +94,7 @@ export function SliderNumber({
           returnKeyType="done"
           onChangeText={type}
           onBlur={submit}
-          style={[styles.number, disabled && styles.disabled]}
+          style={[styles.number, { width }, disabled && styles.disabled]}
         />
         {unit ? <Text color="secondaryText">{unit}</Text> : null}
       </Row>
@@ -93,6 +104,6 @@ export function SliderNumber({
 }
 
 const styles = StyleSheet.create({
-  number: { width: 76, paddingHorizontal: space.xs, textAlign: 'center' },
+  number: { paddingHorizontal: space.xs, textAlign: 'center' },
   disabled: { opacity: DISABLED_OPACITY },
 });

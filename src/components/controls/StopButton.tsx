@@ -1,5 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { useApp } from '@/hooks/useApp';
 import { useHaptics } from '@/hooks/useHaptics';
 import { endEveryHold } from '@/hooks/useHold';
 import { useT } from '@/hooks/useLocale';
@@ -13,14 +14,16 @@ interface StopButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Acts on touch down, and also ends whatever the other fingers hold. */
+/** Acts on touch down, and also ends whatever could start the motion again: other fingers, and a run. */
 export function StopButton({ onPress, disabled = false, style }: StopButtonProps) {
   const t = useT();
   const styles = useStyles();
   const haptic = useHaptics();
+  const { runner } = useApp().runs;
   const stop = () => {
     onPress();
     endEveryHold();
+    runner.stop();
     haptic('warning');
   };
   return (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ConnectionChip } from '@/components/link/ConnectionChip';
 import { ConnectionProblem } from '@/components/link/LinkProblem';
 import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { icons } from '@/components/ui/icons';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -34,6 +35,7 @@ export function DevicesScreen({ next }: { next?: string }) {
   const [unsaved, setUnsaved] = useState<Device>();
   // Kept here, so that what was typed outlives a look at the other tab.
   const wifiForm = useWifiForm();
+  const { isDirty } = wifiForm.form.formState;
   useScanWhileShown(next !== undefined && !startsOnWifi);
 
   function moveOn() {
@@ -89,6 +91,7 @@ export function DevicesScreen({ next }: { next?: string }) {
         label={t('devices.notFound')}
         onPress={() => router.navigate({ pathname: '/faq', params: { open: 'deviceNotFound' } })}
       />
+      <DiscardGuard isDirty={tab === 'wifi' && isDirty} />
       {unsaved && <DeviceNameSheet device={unsaved} isOffer onClose={closeOffer} />}
     </Screen>
   );

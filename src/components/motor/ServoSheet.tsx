@@ -23,7 +23,7 @@ export function ServoSheet({ servo, canDelete, onClose }: ServoSheetProps) {
 
   function remove() {
     const undo = motor.servos.remove(servo.id);
-    notices.show({ tone: 'info', key: 'common.deleted', params: { name: servo.name || numberedName }, undo });
+    notices.showDeleted(servo.name || numberedName, undo);
     onClose();
   }
 

@@ -25,8 +25,7 @@ export function EditGrid({
   const t = useT();
   const { notices } = useApp();
   useScrollToAdded(widgets);
-  const remove = ({ id, label }: Widget) =>
-    notices.show({ tone: 'info', key: 'common.deleted', params: { name: label }, undo: actions.remove(id) });
+  const remove = ({ id, label }: Widget) => notices.showDeleted(label, actions.remove(id));
 
   return (
     <SortableList

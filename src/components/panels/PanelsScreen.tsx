@@ -20,8 +20,7 @@ export function PanelsScreen() {
   const { panels, notices } = useApp();
   const items = useStore(panels, (state) => state.items);
   const [naming, setNaming] = useState<{ panel?: Panel }>();
-  const remove = ({ id, name }: Panel) =>
-    notices.show({ tone: 'info', key: 'common.deleted', params: { name }, undo: panels.remove(id) });
+  const remove = ({ id, name }: Panel) => notices.showDeleted(name, panels.remove(id));
 
   return (
     <Screen

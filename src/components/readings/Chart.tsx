@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Circle, Line } from 'react-native-svg';
+import { sliderAccess } from '@/components/controls/access/access';
 import { Direction } from '@/components/ui/Direction';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -80,15 +81,12 @@ export function Chart({ view, printedDecimals, isStale, height, ...props }: Char
   return (
     <Direction
       direction="ltr"
-      accessible
-      role="slider"
+      {...sliderAccess({ range: { min: 0, max: last }, stepBy: step })}
       aria-label={t('readings.chart.label', { name: view.label })}
       aria-valuemin={0}
       aria-valuemax={last}
       aria-valuenow={spokenIndex}
       aria-valuetext={`${valueAt(spokenIndex)}, ${timeAt(spokenIndex)}`}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
       style={styles.chart}
     >
       <View testID="chart-values" style={[styles.values, { height: height + 2 * LABEL_OVERHANG }]}>

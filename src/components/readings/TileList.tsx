@@ -51,9 +51,7 @@ export function TileList({ tiles, onEdit }: { tiles: SensorTile[]; onEdit(tile: 
               <IconButton
                 icon={icons.delete}
                 label={t('common.deleteNamed', params)}
-                onPress={() =>
-                  notices.show({ tone: 'info', key: 'common.deleted', params, undo: readings.remove(id) })
-                }
+                onPress={() => notices.showDeleted(params.name, readings.remove(id))}
               />
             </Row>
           </Card>

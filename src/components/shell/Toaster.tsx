@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastContainer from 'react-native-toast-notifications';
 import { useStore } from 'zustand';
@@ -34,18 +34,30 @@ export function Toaster() {
     return () => void requestAnimationFrame(() => setTimeout(() => toasts.hide(id)));
   }, [notice]);
 
+  // The library lays a band across the screen that would swallow a touch meant for a pad or for Stop.
+  const touches = notice?.undo ? layer.touchable : layer.untouchable;
+  const inert = Platform.OS === 'web' ? { inert: !notice?.undo } : {};
+
   return (
-    <ToastContainer
-      ref={container}
-      offsetBottom={insets.bottom + FOOTER_CLEARANCE}
-      animationDuration={motion.overlayMs}
-      swipeEnabled={false}
-      renderToast={({ message }) => <>{message}</>}
-    />
+    // The library keeps clear of the keyboard on iOS alone.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={[StyleSheet.absoluteFill, touches]}
+    >
+      <View {...inert} style={[layer.fill, touches]}>
+        <ToastContainer
+          ref={container}
+          offsetBottom={insets.bottom + FOOTER_CLEARANCE}
+          animationDuration={motion.overlayMs}
+          swipeEnabled={false}
+          renderToast={({ message }) => <>{message}</>}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
-/** Touches pass through it, so that it never stands between a finger and a control. */
 function Toast({ notice, onDone }: { notice: Notice; onDone(): void }) {
   const t = useT();
   const styles = useStyles();
@@ -73,6 +85,12 @@ function Toast({ notice, onDone }: { notice: Notice; onDone(): void }) {
   );
 }
 
+const layer = StyleSheet.create({
+  fill: { flex: 1 },
+  touchable: { pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
+});
+
 const useStyles = themedStyles((colors) => ({
   toast: {
     maxWidth: '92%',
@@ -83,7 +101,6 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.strongBorder,
     backgroundColor: colors.card,
-    pointerEvents: 'box-none',
   },
-  words: { flexShrink: 1, paddingVertical: space.gap, pointerEvents: 'none' },
+  words: { flexShrink: 1, paddingVertical: space.gap },
 }));

@@ -19,8 +19,7 @@ export function EditableSwitchRow({ item, handle, onEdit }: EditableSwitchRowPro
   const t = useT();
   const { switches, notices } = useApp();
   const named = { name: item.label };
-  const remove = () =>
-    notices.show({ tone: 'info', key: 'common.deleted', params: named, undo: switches.remove(item.id) });
+  const remove = () => notices.showDeleted(named.name, switches.remove(item.id));
 
   return (
     <Card style={{ flexDirection: 'row', alignItems: 'center', gap: 0, paddingHorizontal: space.xs }}>

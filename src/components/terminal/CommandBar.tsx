@@ -67,11 +67,11 @@ export function CommandBar({ onSend }: { onSend(): void }) {
           {t('terminal.noEndingOverHttp')}
         </Text>
       ) : (
-        <Row wrap>
+        <Row wrap fill={isWide}>
           <Text aria-hidden variant="label" color="secondaryText">
             {t('terminal.ending')}
           </Text>
-          <View style={{ flexGrow: 1, maxWidth: '100%' }}>
+          <View style={{ flexGrow: 1, flexBasis: 180, maxWidth: '100%' }}>
             <Segmented
               label={t('terminal.ending')}
               options={lineEndingOptions(t)}

@@ -3,6 +3,7 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useT } from '@/hooks/useLocale';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { DiscardButtons } from './DiscardGuard';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -36,10 +37,7 @@ export function FormSheet<Input extends FieldValues, Output>(
       <Text role="alert" variant="cardTitle">
         {t('common.discard.title')}
       </Text>
-      <ButtonRow>
-        <Button label={t('common.discard.keep')} onPress={() => setAsking(false)} />
-        <Button label={t('common.discard.confirm')} kind="danger" onPress={onClose} />
-      </ButtonRow>
+      <DiscardButtons onKeep={() => setAsking(false)} onDiscard={onClose} />
     </>
   ) : (
     <>

@@ -26,7 +26,7 @@ export const Icon = memo(function Icon({ glyph, size = 20, color = 'icon' }: Ico
         name={glyph}
         size={glyphSize}
         tintColor={colors[color]}
-        style={{ width: size, height: size }}
+        style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
       />
     </View>
   );

@@ -1,9 +1,9 @@
-import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '@/hooks/useApp';
+import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { useWindowShape } from '@/hooks/useLayout';
 import { useLocale, useT } from '@/hooks/useLocale';
 import { themedStyles } from '@/hooks/useTheme';
@@ -13,6 +13,7 @@ import { IconButton } from './Button';
 import { Callout } from './Callout';
 import { Direction } from './Direction';
 import { icons } from './icons';
+import { Overlay } from './Overlay';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -23,20 +24,15 @@ export interface SheetProps {
   footer?: ReactNode;
 }
 
-const CoverContext = createContext<((isCovered: boolean) => void) | undefined>(undefined);
-
-/** An overlay that is open while it is rendered. A second one goes inside the first: iOS refuses a sibling. */
+/** A card above the screen, which is open for as long as it is rendered. One inside another opens above it. */
 export function Sheet({ title, onClose, footer, children }: PropsWithChildren<SheetProps>) {
   const styles = useStyles();
   const { t, direction } = useLocale();
   const insets = useSafeAreaInsets();
-  const { isWide } = useWindowShape();
-  const [isCovered, setCovered] = useState(false);
-  const coverParent = use(CoverContext);
-  useEffect(() => {
-    coverParent?.(true);
-    return () => coverParent?.(false);
-  }, [coverParent]);
+  const { isWide, isShort } = useWindowShape();
+  const isTyping = useKeyboardShown();
+  // A phone on its side has room above the keyboard for the field alone.
+  const isCramped = isShort && isTyping;
   const shown = useSharedValue(0);
   useEffect(() => shown.set(withTiming(1, { duration: motion.overlayMs })), [shown]);
   const fade = useAnimatedStyle(() => ({ opacity: shown.get() }));
@@ -47,43 +43,32 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Sh
   const place = {
     justifyContent: isWide ? 'center' : 'flex-end',
     paddingTop: insets.top + space.sm,
-    paddingBottom: insets.bottom + space.sm,
+    paddingBottom: (isTyping ? 0 : insets.bottom) + space.sm,
     paddingHorizontal: Math.max(insets.left, insets.right, space.sm),
   } as const;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      aria-hidden={isCovered}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
-      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fade]} />
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Direction direction={direction} style={[styles.fill, place]}>
-            <Animated.View style={[styles.sheet, grow]} onAccessibilityEscape={onClose}>
-              <Row style={styles.header}>
-                <Text role="heading" aria-level={2} variant="section" style={styles.fill}>
-                  {title}
-                </Text>
-                <IconButton icon={icons.close} label={t('common.close')} onPress={onClose} />
-              </Row>
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                <CoverContext value={setCovered}>{children}</CoverContext>
-              </ScrollView>
-              <FailureWhileOpen />
-              {footer ? <Column style={styles.footer}>{footer}</Column> : null}
-            </Animated.View>
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          </Direction>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+    <Overlay label={title} onClose={onClose}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fade]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Direction direction={direction} style={[styles.fill, place]}>
+          <Animated.View style={[styles.sheet, grow]} onAccessibilityEscape={onClose}>
+            <Row style={[styles.header, isCramped && styles.hidden]}>
+              <Text role="heading" aria-level={2} variant="section" style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton icon={icons.close} label={t('common.close')} onPress={onClose} />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            <FailureWhileOpen />
+            {footer ? <Column style={[styles.footer, isCramped && styles.hidden]}>{footer}</Column> : null}
+          </Animated.View>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        </Direction>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }
 
@@ -105,6 +90,7 @@ function FailureWhileOpen() {
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   scrim: { backgroundColor: colors.scrim },
   sheet: {
     zIndex: 1,

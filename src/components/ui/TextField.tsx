@@ -19,7 +19,7 @@ const KINDS = {
   // The ASCII keyboard is also the one on which iOS makes no smart quotes or dashes.
   command: { ...VERBATIM, keyboardType: Platform.select({ ios: 'ascii-capable', default: 'default' }) },
   address: { ...VERBATIM, inputMode: 'url' },
-  number: { ...VERBATIM, inputMode: 'numeric' },
+  number: { ...VERBATIM, inputMode: 'numeric', enterKeyHint: 'done' },
   // The iPhone's number pad has no minus sign.
   signedNumber: {
     ...VERBATIM,

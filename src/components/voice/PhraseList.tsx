@@ -26,8 +26,7 @@ export function PhraseList({ onAdd, onEdit }: PhraseListProps) {
   const { voice, notices } = useApp();
   const phrases = useStore(voice, (state) => state.phrases);
   const add = { icon: icons.add, label: t('voice.phrases.add'), onPress: onAdd };
-  const remove = ({ id, phrase }: VoicePhrase) =>
-    notices.show({ tone: 'info', key: 'common.deleted', params: { name: phrase }, undo: voice.remove(id) });
+  const remove = ({ id, phrase }: VoicePhrase) => notices.showDeleted(phrase, voice.remove(id));
 
   if (phrases.length === 0) {
     return (
