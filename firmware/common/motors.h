@@ -1,5 +1,6 @@
 #define HAS_MOTORS
 // Each motor has two pins on the driver: one turns it forward, the other back.
+// A driver with a pin marked SLP sleeps until that pin is joined to 3.3 V.
 const int MOTOR_COUNT = sizeof(MOTOR_PINS) / 2;
 int motorPercent[MOTOR_COUNT];  // -100 to 100
 int topSpeed = 200;             // 0 to 255

@@ -1,6 +1,7 @@
 #include <BLEDevice.h>
 #include <BLEServer.h>
 #include <BLE2902.h>
+// Written for versions 2 and 3 of the esp32 core.
 const char BLE_NAME[] = "Pinhelm";
 // The Nordic UART service, and its characteristics for each direction.
 const char SERVICE_UUID[] = "6e400001-b5a3-f393-e0a9-e50e24dcca9e";

@@ -1,5 +1,7 @@
 // ---- The link to the phone. Your own changes belong above this line. ----
 
+const unsigned int LONGEST_LINE = 128;
+
 bool sendToAll(const String &lines);
 
 #ifdef HAS_MOTORS
@@ -23,9 +25,14 @@ void phoneLeft(uint32_t phone) {
 }
 
 void phoneHeard(uint32_t phone) {
-  if (isPilotLost()) phoneLeft(pilotId);
-  if (!isMoving()) pilotId = phone;
   if (phone == pilotId) pilotHeardAt = millis();
+}
+
+void makePilotIfAtRest(uint32_t phone) {
+  if (isPilotLost()) phoneLeft(pilotId);
+  if (isMoving()) return;
+  pilotId = phone;
+  phoneHeard(phone);
 }
 #else
 const uint32_t PING_MS = 3000;
@@ -52,11 +59,17 @@ String awaitPingAfter(const String &reply) {
   return reply;
 }
 
-// An unknown line gets no reply: some BLE modules would answer it with ERROR, without end.
+// An unknown line gets no reply and is no sign of life:
+// without a phone, some BLE modules answer every line with ERROR.
 String replyTo(uint32_t phone, const String &line) {
+#ifdef HAS_MOTORS
+  makePilotIfAtRest(phone);
+#endif
+  bool isPing = line == "#ping";
+  if (!isPing && !obey(line)) return "";
   phoneHeard(phone);
-  if (line == "#ping") return awaitPingAfter("#pong\n");
-  if (obey(line) && !expectsPing) return awaitPingAfter(greeting());
+  if (isPing) return awaitPingAfter("#pong\n");
+  if (!expectsPing) return awaitPingAfter(greeting());
   return "";
 }
 

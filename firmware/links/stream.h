@@ -1,5 +1,4 @@
 // BLE brings bytes from one phone, in pieces of any size.
-const unsigned int LONGEST_LINE = 128;
 String partialLine;
 uint32_t byteHeardAt = 0;
 uint32_t calledOutAt = 0;

@@ -37,6 +37,7 @@ String proofFor(const String &nonce) {
   return toHex(digest, sizeof(digest));
 }
 
+// A String that runs out of memory turns empty, and would then match an empty guess.
 bool isAccepted(const String &given, const String &expected) {
-  return strlen(ACCESS_TOKEN) > 0 && given.equalsConstantTime(expected);
+  return strlen(ACCESS_TOKEN) > 0 && given != "" && given.equalsConstantTime(expected);
 }

@@ -53,6 +53,14 @@ void cutPowerIfLost() {
 }
 #endif
 
+String lineFrom(const char *text, size_t length) {
+  if (length == 0) return "";  // An empty String may have no buffer.
+  if (length > LONGEST_LINE || strlen(text) != length) return "?";  // No command, and no proof.
+  String line = text;
+  line.trim();
+  return line;
+}
+
 void onSocketEvent(uint8_t number, WStype_t type, uint8_t *payload, size_t length) {
   auto &client = socketClients[number];
   if (type == WStype_CONNECTED) {
@@ -62,8 +70,7 @@ void onSocketEvent(uint8_t number, WStype_t type, uint8_t *payload, size_t lengt
     client = {false, "", 0};
     phoneLeft(number);
   } else if (type == WStype_TEXT && length > 0) {
-    String line = (const char *)payload;
-    line.trim();
+    String line = lineFrom((const char *)payload, length);
     if (client.isTrusted) {
       sendTo(number, replyTo(number, line));
     } else if (client.nonce != "" && isAccepted(line, "#auth " + proofFor(client.nonce))) {
@@ -97,8 +104,8 @@ void onHttpCommand() {
     return httpServer.send(401, "text/plain", "#denied\n");
   }
   uint32_t phone = httpServer.client().remoteIP();
-  String line = httpServer.arg("c");
-  line.trim();
+  const String &command = httpServer.arg("c");
+  String line = lineFrom(command.c_str(), command.length());
   String reply = line == "" ? awaitPingAfter(greeting()) : replyTo(phone, line);
 #ifdef HAS_MOTORS
   if (phone == stoppedPilotId) {
@@ -136,6 +143,7 @@ void keepWifiJoined() {
 void setup() {
 #ifdef ESP8266
   analogWriteRange(255);
+  WiFiClient::setDefaultNoDelay(true);  // Or each HTTP body waits until the phone confirms its header.
 #endif
   setupProject();
   Serial.begin(115200);

@@ -1,6 +1,8 @@
 #include <Adafruit_NeoPixel.h>
 #ifdef ARDUINO_ARCH_AVR
 // The Uno hears nothing while it writes to the strip. Past 60 LEDs, commands get damaged.
+#else
+// The strip wants 3.5 V on DIN, and this board gives 3.3 V. If it flickers, add a 74AHCT125.
 #endif
 const int LED_COUNT = 30;
 const uint32_t FRAME_MS = 20;

@@ -67,6 +67,18 @@ describe('HM-10', () => {
     await phone.write('ERROR\r\n');
     expect(phone.read()).toEqual([]);
   });
+
+  test('stops in time when the module loses the phone and answers the greeting itself', async () => {
+    const { board, phone } = await connect(HM10_CAR);
+    await phone.send('F');
+    await phone.pingFor(2000);
+    phone.read();
+    await board.wait(600);
+    expect(phone.read()).toEqual(['#hello 250']);
+    await phone.write('ERROR\r\n');
+    await board.wait(150);
+    expect(isTurning(board)).toBe(false);
+  });
 });
 
 describe.each([2, 3])('ESP32 BLE with the types of core %i', (esp32Core) => {
@@ -133,6 +145,11 @@ test.each(PAIRINGS.filter(({ transport }) => transport === 'HTTP'))(
   },
 );
 
+test('an ESP8266 sends an HTTP body without waiting for its header to be acknowledged', async () => {
+  const board = await startBoard({ project: 'car', board: 'esp8266' });
+  expect(board.all('nagle')).toEqual([['off']]);
+});
+
 describe.each(['esp32Wifi', 'esp8266'])('Wi-Fi on %s', (boardId) => {
   const build = { project: 'car', board: boardId };
 
@@ -172,6 +189,17 @@ describe.each(['esp32Wifi', 'esp8266'])('Wi-Fi on %s', (boardId) => {
     expect(phone.read()).toEqual(['#denied']);
     expect(await new HttpPhone(board).request('F', 'Bearer ')).toMatchObject({ status: 401 });
     expect(board.all('serial').join('')).toContain('ACCESS_TOKEN is empty');
+  });
+
+  test('obeys nobody when it has no memory left to work out what it expects', async () => {
+    const board = await startBoard(build);
+    const phone = new SocketPhone(board);
+    await phone.open();
+    await board.act('exhaustMemory');
+    await phone.send('', 'F');
+    expect(phone.wasClosed()).toBe(true);
+    expect(await new HttpPhone(board).request('F', '')).toMatchObject({ status: 401 });
+    expect(isTurning(board)).toBe(false);
   });
 
   test('trusts neither an old proof nor the next client in a trusted one’s place', async () => {

@@ -138,6 +138,16 @@ test.each(pairingsOf('arm'))(
   },
 );
 
+test.each(pairingsOf('gamepad', 'motor').filter(({ board }) => board === 'esp32Ble'))(
+  '$project gives an ESP32’s servos whole PWM timers before the motors take any',
+  async (pairing) => {
+    const { board } = await connect(pairing);
+    const names = board.events.map(([name]) => name);
+    expect(angles(board).length % 2).toBe(0);
+    expect(names.lastIndexOf('angle')).toBeLessThan(names.indexOf('duty'));
+  },
+);
+
 const STARTS = {
   car: car.forward.line(),
   gamepad: gamepad.leftStick.line({ x: 0, y: 100 }),
@@ -167,6 +177,17 @@ describe.each(pairingsOf(...Object.keys(STARTS)))(
       expect(isTurning(board)).toBe(false);
       await phone.send(STARTS[pairing.project]);
       expect(isTurning(board)).toBe(true);
+    });
+
+    test('takes commands as signs of life, but not noise', async () => {
+      const { board, phone } = await startTurning();
+      for (const line of [SETTINGS[pairing.project], 'ERROR']) {
+        await board.wait(700);
+        await phone.send(line);
+      }
+      expect(isTurning(board)).toBe(true);
+      await board.wait(50);
+      expect(isTurning(board)).toBe(false);
     });
 
     test('says nothing of a silence at rest', async () => {

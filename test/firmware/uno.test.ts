@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { READY_CONTROLS } from '@/lib/controls/readyControls';
 import { PING_LINE } from '@/lib/link/linkLines';
+import { CANCEL_CUT_LINE } from '@/lib/link/outbox/owedReleases';
 import { joinSketch } from '@/lib/sketch/joinSketch';
 import { resolveBindings } from '@/lib/wire/bindings';
 import { compileForUno } from './compile';
@@ -36,6 +37,14 @@ describe('on a simulated ATmega328P', () => {
     uno.wait(20);
     expect(uno.dutyAt('MOTOR_PINS')).toEqual([0, 0, 0, 0]);
     expect(uno.lines).toEqual(expect.arrayContaining(['#hello 250', '#pong', '#stopped']));
+  });
+
+  test('the car obeys no line that is ended by byte 0x18', async () => {
+    const uno = await startUno('car');
+    uno.write(`V:25${CANCEL_CUT_LINE.line}\nF${CANCEL_CUT_LINE.line}\n`);
+    expect(uno.dutyAt('MOTOR_PINS')).toEqual([0, 0, 0, 0]);
+    uno.write('F\n');
+    expect(uno.dutyAt('MOTOR_PINS')).toEqual([about(200), 0, about(200), 0]);
   });
 
   test('the car misses no line when the wire is full', async () => {

@@ -62,7 +62,10 @@ class String {
   }
 };
 
-inline String operator+(const String &first, const String &second) { return String(first.text + second.text); }
+// On an ESP32, a sum that finds no memory is silently empty.
+inline String operator+(const String &first, const String &second) {
+  return bench::isOutOfMemory ? String() : String(first.text + second.text);
+}
 
 static class {
   std::string unread;
