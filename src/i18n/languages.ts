@@ -2,6 +2,8 @@ export interface Language {
   /** Its own name for itself. */
   name: string;
   direction: 'ltr' | 'rtl';
+  /** Inter lacks its script, and a fallback font would lose the bold. */
+  usesSystemFont?: true;
   /** Regions that speech recognisers know for it. The first serves when the phone names none of them. */
   speechRegions: readonly [string, ...string[]];
 }
@@ -15,10 +17,10 @@ export const LANGUAGES = {
   pt: { name: 'Português', direction: 'ltr', speechRegions: ['BR', 'PT'] },
   tr: { name: 'Türkçe', direction: 'ltr', speechRegions: ['TR'] },
   ru: { name: 'Русский', direction: 'ltr', speechRegions: ['RU'] },
-  ar: { name: 'العربية', direction: 'rtl', speechRegions: ['SA'] },
-  ja: { name: '日本語', direction: 'ltr', speechRegions: ['JP'] },
-  ko: { name: '한국어', direction: 'ltr', speechRegions: ['KR'] },
-  zh: { name: '简体中文', direction: 'ltr', speechRegions: ['CN', 'TW', 'HK'] },
+  ar: { name: 'العربية', direction: 'rtl', speechRegions: ['SA'], usesSystemFont: true },
+  ja: { name: '日本語', direction: 'ltr', speechRegions: ['JP'], usesSystemFont: true },
+  ko: { name: '한국어', direction: 'ltr', speechRegions: ['KR'], usesSystemFont: true },
+  zh: { name: '简体中文', direction: 'ltr', speechRegions: ['CN', 'TW', 'HK'], usesSystemFont: true },
 } as const satisfies Record<string, Language>;
 
 export type LanguageCode = keyof typeof LANGUAGES;

@@ -8,9 +8,8 @@ export interface PhoneLocale {
 }
 
 /** The app's language, with the phone's regional forms. */
-export interface Locale {
+export interface Locale extends Pick<Language, 'direction' | 'usesSystemFont'> {
   language: LanguageCode;
-  direction: Language['direction'];
   /** The language with a region, such as `de-AT`, for speech. */
   speechLocale: string;
   t: Translate;
@@ -44,11 +43,13 @@ export function createLocale(
 ): Locale {
   const tags = phoneLocales.map(({ languageTag }) => languageTag);
   const language = chooseLanguage(setting, tags);
+  const { direction, usesSystemFont }: Language = LANGUAGES[language];
   const formatNumber = numberFormatter(phoneLocales[0]);
   const time = new Intl.DateTimeFormat(tags[0], { hour: 'numeric', minute: '2-digit', second: '2-digit' });
   return {
     language,
-    direction: LANGUAGES[language].direction,
+    direction,
+    usesSystemFont,
     speechLocale: chooseSpeechLocale(language, tags),
     t: createTranslator(language, catalogueOf(language), formatNumber),
     formatNumber,

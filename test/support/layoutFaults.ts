@@ -15,8 +15,8 @@ export function shownTexts() {
 
 /** A browser has no font size setting that reaches the app, so this does what a phone's would. */
 export function scaleText(scale) {
-  const texts = [...document.querySelectorAll('[dir=auto], input')].filter((element) =>
-    /Inter|Plex/.test(getComputedStyle(element).fontFamily),
+  const texts = [...document.querySelectorAll('[dir=auto], input')].filter(
+    (element) => !/Material/.test(getComputedStyle(element).fontFamily),
   );
   const sizes = texts.map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);

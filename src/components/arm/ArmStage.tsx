@@ -67,6 +67,6 @@ function NowPlaying() {
 const styles = StyleSheet.create({
   stage: { flex: 1, flexDirection: 'row', gap: 0, paddingVertical: space.xs, overflow: 'hidden' },
   drawing: { position: 'absolute', top: 0, bottom: 0, start: '15%', end: '15%' },
-  readouts: { width: '26%', justifyContent: 'space-evenly' },
+  readouts: { maxWidth: '38%', justifyContent: 'space-evenly' },
   nowPlaying: { flex: 1, alignItems: 'center', paddingTop: space.xs },
 });

@@ -1,6 +1,5 @@
-import { FormText } from '@/components/ui/FormFields';
+import { FormRange, FormText } from '@/components/ui/FormFields';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/hooks/useApp';
 import { useT } from '@/hooks/useLocale';
@@ -23,18 +22,7 @@ export function JointSheet({ id, onClose }: { id: JointId; onClose(): void }) {
       onClose={onClose}
     >
       <FormText control={form.control} name="name" label={t('arm.name')} placeholder={usualName} />
-      <Row gap="gap" align="flex-start">
-        {(['min', 'max'] as const).map((end) => (
-          <FormText
-            key={end}
-            control={form.control}
-            name={`limits.${end}`}
-            kind="number"
-            label={t(`arm.${end}`)}
-            style={{ flex: 1 }}
-          />
-        ))}
-      </Row>
+      <FormRange control={form.control} name="limits" of="angles" />
       <Text variant="caption" color="secondaryText">
         {t('arm.limitsHint')}
       </Text>

@@ -5,7 +5,7 @@ import { Direction } from '@/components/ui/Direction';
 import { Icon } from '@/components/ui/Icon';
 import { icons } from '@/components/ui/icons';
 import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Titled } from '@/components/ui/Titled';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useHold } from '@/hooks/useHold';
 import { useLocale } from '@/hooks/useLocale';
@@ -110,14 +110,7 @@ export function Slider(props: PropsWithChildren<SliderProps>) {
   );
   const leading = (
     <>
-      <Column gap="none" fill>
-        <Text variant="cardTitle">{label}</Text>
-        {hint ? (
-          <Text variant="caption" color="secondaryText">
-            {hint}
-          </Text>
-        ) : null}
-      </Column>
+      <Titled fill variant="cardTitle" title={label} hint={hint} />
       {accessory}
     </>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
 import * as v from 'valibot';
+import { Direction } from '@/components/ui/Direction';
 import { Row } from '@/components/ui/Stack';
 import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import { FieldError, Input } from '@/components/ui/TextField';
@@ -82,21 +83,23 @@ export function SliderNumber({
     <>
       <Row>
         {leading}
-        <Input
-          ref={input}
-          label={t('controls.exactValue', { name: label })}
-          kind={range.min < 0 ? 'signedNumber' : 'number'}
-          value={typed?.text ?? formatNumber(passing ?? value)}
-          invalid={Boolean(typed?.error)}
-          readOnly={disabled}
-          aria-disabled={disabled}
-          selectTextOnFocus
-          returnKeyType="done"
-          onChangeText={type}
-          onBlur={submit}
-          style={[styles.number, { width }, disabled && styles.disabled]}
-        />
-        {unit ? <Text color="secondaryText">{unit}</Text> : null}
+        <Direction direction="ltr" style={styles.withUnit}>
+          <Input
+            ref={input}
+            label={t('controls.exactValue', { name: label })}
+            kind={range.min < 0 ? 'signedNumber' : 'number'}
+            value={typed?.text ?? formatNumber(passing ?? value)}
+            invalid={Boolean(typed?.error)}
+            readOnly={disabled}
+            aria-disabled={disabled}
+            selectTextOnFocus
+            returnKeyType="done"
+            onChangeText={type}
+            onBlur={submit}
+            style={[styles.number, { width }, disabled && styles.disabled]}
+          />
+          {unit ? <Text color="secondaryText">{unit}</Text> : null}
+        </Direction>
       </Row>
       <FieldError message={typed?.error && t(typed.error.key, typed.error.params)} />
     </>
@@ -104,6 +107,7 @@ export function SliderNumber({
 }
 
 const styles = StyleSheet.create({
+  withUnit: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   number: { paddingHorizontal: space.xs, textAlign: 'center' },
   disabled: { opacity: DISABLED_OPACITY },
 });

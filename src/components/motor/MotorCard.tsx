@@ -1,5 +1,6 @@
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { partName } from '@/components/controls/commands/partName';
 import { Slider } from '@/components/controls/Slider';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -63,7 +64,7 @@ export function MotorCard() {
         </Slider>
         <Segmented
           label={t('motor.direction')}
-          options={DIRECTIONS.map((option) => ({ ...option, label: t(`commands.parts.${option.value}`) }))}
+          options={DIRECTIONS.map((option) => ({ ...option, label: partName(t, 'motor', option.value) }))}
           value={direction}
           disabled={disabled}
           onChange={turn}

@@ -14,6 +14,7 @@ import { useHaptics } from '@/hooks/useHaptics';
 import { useLocale } from '@/hooks/useLocale';
 import { centreOf, type Servo, type ServoId } from '@/lib/controls/servo';
 import { ANGLE_RANGE } from '@/lib/wire/bindings';
+import { space } from '@/theme/theme';
 import { Dial } from './Dial';
 
 const TWO_ABREAST_WHEN_WIDE = { flexBasis: 300, flexGrow: 1, flexShrink: 1 };
@@ -33,7 +34,7 @@ export const ServoCard = memo(function ServoCard({
   const binding = useBindings('motor')[id];
   const isSent = useStore(motor, ({ sentAngles }) => sentAngles[id] === angle);
   const position = useSharedValue(angle);
-  const name = servo.name || partName(t, id);
+  const name = servo.name || partName(t, 'motor', id);
   const send = (v: number) => link.value(`motor.${id}`, binding.line({ v }));
   const degrees = (value: number) => `${formatNumber(value)}°`;
 
@@ -59,7 +60,7 @@ export const ServoCard = memo(function ServoCard({
         onChange={send}
         onSettle={(next) => motor.settleServo(id, next)}
       >
-        <Row justify="space-evenly" wrap>
+        <Row justify="space-evenly" wrap style={{ marginTop: space.sm }}>
           <Dial position={position} scale={ANGLE_RANGE} limits={limits} dimmed={disabled} />
           <Column gap="xs">
             <Text variant="caption" color="secondaryText" centered>

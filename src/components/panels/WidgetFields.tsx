@@ -1,8 +1,7 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import { CommandField } from '@/components/controls/CommandField';
-import { FormText } from '@/components/ui/FormFields';
-import { Row } from '@/components/ui/Stack';
+import { FormRange, FormText } from '@/components/ui/FormFields';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/hooks/useLocale';
 import type { WidgetDraft } from '@/lib/panels/draft';
@@ -46,18 +45,7 @@ export function WidgetFields({ form, type }: { form: WidgetForm; type: WidgetTyp
             label={t('panels.form.template')}
             hint={t(`panels.form.${type}Hint`)}
           />
-          <Row gap="gap" align="flex-start">
-            {(['min', 'max'] as const).map((end) => (
-              <FormText
-                key={end}
-                control={control}
-                name={`range.${end}`}
-                kind="signedNumber"
-                label={t(`panels.form.${end}`)}
-                style={{ flex: 1 }}
-              />
-            ))}
-          </Row>
+          <FormRange control={control} name="range" />
           {type === 'joystick' && <RestLine form={form} />}
         </>
       );

@@ -19,7 +19,7 @@ export function LanguageRow() {
   const { settings } = useApp();
   const setting = useStore(settings, ({ language }) => language);
   const [isOpen, setOpen] = useState(false);
-  const system = { code: 'system', name: t('settings.system') };
+  const system = { code: 'system', name: t('settings.systemLanguage') };
   const options = [system, ...Object.entries(LANGUAGES).map(([code, { name }]) => ({ code, name }))];
   const chosen = options.find(({ code }) => code === setting) ?? system;
 

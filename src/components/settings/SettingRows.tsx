@@ -4,6 +4,7 @@ import { icons } from '@/components/ui/icons';
 import { Segmented, type SegmentedProps } from '@/components/ui/Segmented';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { Titled } from '@/components/ui/Titled';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/theme/theme';
 
@@ -13,14 +14,7 @@ export function ChoiceRow<Value extends string>({
 }: SegmentedProps<Value> & { hint?: string }) {
   return (
     <Column style={styles.choice}>
-      <Column gap="none">
-        <Text>{choice.label}</Text>
-        {hint ? (
-          <Text variant="caption" color="secondaryText">
-            {hint}
-          </Text>
-        ) : null}
-      </Column>
+      <Titled title={choice.label} hint={hint} />
       <Segmented {...choice} />
     </Column>
   );

@@ -30,7 +30,7 @@ export function SettingsScreen() {
           <LanguageRow />
         </ListCard>
       </Section>
-      <Section title={t('home.controls')}>
+      <Section title={t('settings.sending')}>
         <ListCard>
           <ChoiceRow
             label={t('settings.lineEnding.title')}

@@ -4,8 +4,8 @@ import { themedStyles } from '@/hooks/useTheme';
 import { radius, space } from '@/theme/theme';
 import { Icon } from './Icon';
 import type { Glyph } from './icons';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { Row } from './Stack';
+import { Titled } from './Titled';
 
 export function Card({ selected = false, style, ...rest }: ViewProps & { selected?: boolean }) {
   const styles = useStyles();
@@ -52,14 +52,7 @@ export function CardHeader({ icon, title, subtitle, children }: CardHeaderProps)
   return (
     <Row gap="gap">
       {icon && <IconSquare glyph={icon} />}
-      <Column gap="none" fill>
-        <Text variant="cardTitle">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="secondaryText">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <Titled fill variant="cardTitle" title={title} hint={subtitle} />
       {children}
     </Row>
   );

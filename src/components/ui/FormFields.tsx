@@ -2,7 +2,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { useT } from '@/hooks/useLocale';
 import { unpackMessage } from '@/lib/text/message';
 import { Segmented, type SegmentedProps } from './Segmented';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 import { ToggleRow, type ToggleRowProps } from './Toggle';
@@ -33,6 +33,29 @@ export function FormText<Input extends FieldValues, Output>({
       onChangeText={onChange}
       error={message && t(message.key, message.params)}
     />
+  );
+}
+
+/** The two ends of a `rangeSchema` field. */
+export function FormRange<Input extends FieldValues, Output>({
+  control,
+  name,
+  of = 'range',
+}: Tie<Input, Output> & { of?: 'range' | 'angles' }) {
+  const t = useT();
+  return (
+    <Row gap="gap" align="flex-start">
+      {(['min', 'max'] as const).map((end) => (
+        <FormText
+          key={end}
+          control={control}
+          name={`${name}.${end}` as FieldPath<Input>}
+          kind={of === 'angles' ? 'number' : 'signedNumber'}
+          label={t(`common.${of}.${end}`)}
+          style={{ flex: 1 }}
+        />
+      ))}
+    </Row>
   );
 }
 

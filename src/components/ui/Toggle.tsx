@@ -3,8 +3,8 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useLocale } from '@/hooks/useLocale';
 import { themedStyles } from '@/hooks/useTheme';
 import { motion, radius, space } from '@/theme/theme';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { Row } from './Stack';
+import { Titled } from './Titled';
 import { Touchable } from './Touchable';
 
 const TRAVEL = 20;
@@ -44,14 +44,7 @@ export function ToggleRow({ label, hint, value, onChange, disabled }: ToggleRowP
       style={{ paddingVertical: space.xs }}
     >
       <Row gap="md">
-        <Column gap="none" fill>
-          <Text>{label}</Text>
-          {hint ? (
-            <Text variant="caption" color="secondaryText">
-              {hint}
-            </Text>
-          ) : null}
-        </Column>
+        <Titled fill title={label} hint={hint} />
         <ToggleTrack value={value} />
       </Row>
     </Touchable>

@@ -32,6 +32,7 @@ export function stepsOf(build: Build): Step[] {
     step(
       'install',
       say('learn.steps.install', { core: chip.core, model: chip.model }),
+      chip.boardsUrl && say('learn.steps.coreVersion'),
       chip.boardsUrl && say('learn.steps.boardsUrl', { url: chip.boardsUrl }),
       ...librariesOf(build).map((library) => say('learn.steps.library', { ...library })),
     ),

@@ -12,12 +12,13 @@ import { partName } from './partName';
 import { WireLine } from './WireLine';
 
 interface BindingRowProps {
+  control: BoundControl;
   part: PartOf<BoundControl>;
   binding: BoundPart;
   onPress(): void;
 }
 
-export function BindingRow({ part, binding, onPress }: BindingRowProps) {
+export function BindingRow({ control, part, binding, onPress }: BindingRowProps) {
   const t = useT();
   const { command, range, release, repeatMs, isCustom } = binding;
   const details = [
@@ -31,7 +32,7 @@ export function BindingRow({ part, binding, onPress }: BindingRowProps) {
       <Row>
         <Column gap="none" fill style={styles.words}>
           <Row wrap>
-            <Text variant="cardTitle">{partName(t, part)}</Text>
+            <Text variant="cardTitle">{partName(t, control, part)}</Text>
             {isCustom && <Badge label={t('commands.edited')} />}
           </Row>
           {details.length > 0 && (

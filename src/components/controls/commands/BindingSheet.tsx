@@ -2,9 +2,8 @@ import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { Button } from '@/components/ui/Button';
-import { FormText } from '@/components/ui/FormFields';
+import { FormRange, FormText } from '@/components/ui/FormFields';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { Row } from '@/components/ui/Stack';
 import { ToggleRow } from '@/components/ui/Toggle';
 import { useBindings } from '@/hooks/useBindings';
 import { useT } from '@/hooks/useLocale';
@@ -46,7 +45,7 @@ export function BindingSheet({ control, part, onSave, onClose }: BindingSheetPro
 
   return (
     <FormSheet
-      title={partName(t, part)}
+      title={partName(t, control, part)}
       form={form}
       onSave={onSave}
       onClose={onClose}
@@ -59,20 +58,7 @@ export function BindingSheet({ control, part, onSave, onClose }: BindingSheetPro
         label={t('commands.command')}
         hint={standard.range && t('commands.placeholders', { placeholders })}
       />
-      {standard.range && (
-        <Row align="flex-start" gap="gap">
-          {(['min', 'max'] as const).map((end) => (
-            <FormText
-              key={end}
-              control={form.control}
-              name={`range.${end}`}
-              kind="signedNumber"
-              label={t(`commands.${end}`)}
-              style={{ flex: 1 }}
-            />
-          ))}
-        </Row>
-      )}
+      {standard.range && <FormRange control={form.control} name="range" />}
       {standard.release !== undefined && (
         <FormText
           control={form.control}
