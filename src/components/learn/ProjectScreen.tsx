@@ -55,7 +55,7 @@ function KnownProject({ project, tab }: { project: ReadyControl; tab: (typeof TA
         label={t('learn.board')}
         options={PROJECTS[project].boards.map((value) => ({
           value,
-          label: BOARDS[value].name,
+          label: BOARDS[value].name.replace('Wi-Fi', t('devices.wifi')),
           icon: BOARDS[value].bleName ? icons.bluetooth : icons.wifi,
         }))}
         value={build.board}

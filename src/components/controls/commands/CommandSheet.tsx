@@ -41,7 +41,12 @@ export function CommandSheet({ control, onClose }: { control: BoundControl; onCl
         {parts.map((part) => (
           <Fragment key={part}>
             <Divider />
-            <BindingRow part={part} binding={bindings[part]} onPress={() => setEdited(part)} />
+            <BindingRow
+              control={control}
+              part={part}
+              binding={bindings[part]}
+              onPress={() => setEdited(part)}
+            />
           </Fragment>
         ))}
         {/* iOS shows a second modal only from inside the first. */}
