@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createBatch, msUntilSaveTurn } from '@/lib/batch';
+import { createBatch } from '@/lib/batch';
 import { epochMsSchema } from '@/lib/epoch';
 import { readingKeySchema } from '@/lib/readings/key';
 import { ReadingFeed, type Arrival } from '@/lib/readings/readingFeed';
@@ -41,9 +41,7 @@ export async function openReadings({ vault, link }: StoreContext) {
       version: 1,
       schema: v.object({ tiles: v.array(tileSchema), lastValues: v.array(lastValueSchema) }),
       defaults: { tiles: [], lastValues: [] },
-      get saveDelayMs() {
-        return msUntilSaveTurn('readings');
-      },
+      saveDelayMs: 2500,
     },
     NOTHING_YET,
   );

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createBatch, msUntilSaveTurn } from '@/lib/batch';
+import { createBatch } from '@/lib/batch';
 import { MAX_TERMINAL_LINES, terminalLineSchema, type TerminalLine } from '@/lib/terminal/log';
 import type { StoreContext } from './context';
 
@@ -14,9 +14,7 @@ export async function openTerminal({ vault, link }: StoreContext) {
       version: 1,
       schema: v.object({ lines: v.array(terminalLineSchema) }),
       defaults: { lines: [] },
-      get saveDelayMs() {
-        return msUntilSaveTurn('terminal');
-      },
+      saveDelayMs: 2500,
     },
     { lastSent: '' },
   );

@@ -84,6 +84,25 @@ describe('saving', () => {
     expect(setItem).toHaveBeenCalledTimes(5);
     expect(problems).toEqual(['writeFailed']);
   });
+
+  test('batched topics that fall due together write a second apart, and hold up no other', async () => {
+    const { vault, open, values } = setUp();
+    const log = {
+      version: 1,
+      schema: v.object({ count: v.number() }),
+      defaults: { count: 0 },
+      saveDelayMs: 100,
+    };
+    for (const name of 'abc') (await vault.open({ ...log, name })).setState({ count: 1 });
+    await vi.advanceTimersByTimeAsync(1099);
+    (await open()).setState({ items: ['mine'] });
+    await settle();
+    expect([...values.keys()]).toEqual(['pinhelm.a', KEY]);
+    await vi.advanceTimersByTimeAsync(1);
+    expect([...values.keys()]).toEqual(['pinhelm.a', KEY, 'pinhelm.b']);
+    await vault.flush();
+    expect(values.has('pinhelm.c')).toBe(true);
+  });
 });
 
 describe('a value that cannot be used', () => {

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Batch } from '@/lib/batch';
+import { SaveTurns } from '@/lib/storage/saveTurns';
 import { KEY_PREFIX, Shelf } from '@/lib/storage/shelf';
 import type { KeyValueStorage, StorageProblem, Topic } from '@/lib/storage/topic';
 
@@ -7,6 +8,7 @@ import type { KeyValueStorage, StorageProblem, Topic } from '@/lib/storage/topic
 export class Vault {
   private readonly opened: { shelf: Omit<Shelf<object>, 'load' | 'save'>; reset(): void }[] = [];
   private readonly batches: Pick<Batch<unknown>, 'flush'>[] = [];
+  private readonly turns = new SaveTurns();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -18,7 +20,7 @@ export class Vault {
     topic: Topic<Data>,
     live?: Live,
   ): Promise<StoreApi<Data & Live>> {
-    const shelf = new Shelf(topic, this.storage, this.report);
+    const shelf = new Shelf(topic, this.storage, this.turns, this.report);
     const withLive = (data: Data) => ({ ...data, ...live }) as Data & Live;
     const loaded = await shelf.load();
     const store = createStore(() => withLive(loaded));

@@ -1,4 +1,5 @@
 import { decode } from './decode';
+import type { SaveTurns } from './saveTurns';
 import type { KeyValueStorage, StorageProblem, Topic } from './topic';
 
 export const KEY_PREFIX = 'pinhelm.';
@@ -15,6 +16,7 @@ export class Shelf<Data extends object> {
   constructor(
     private readonly topic: Topic<Data>,
     private readonly storage: KeyValueStorage,
+    private readonly turns: SaveTurns,
     private readonly report: (problem: StorageProblem) => void,
   ) {
     this.key = KEY_PREFIX + topic.name;
@@ -40,7 +42,7 @@ export class Shelf<Data extends object> {
     this.unsaved = current;
     const { saveDelayMs } = this.topic;
     if (saveDelayMs === undefined) void this.flush();
-    else this.timer ??= setTimeout(() => void this.flush(), saveDelayMs);
+    else this.timer ??= setTimeout(() => this.turns.take(() => this.flush()), saveDelayMs);
   }
 
   flush(): Promise<void> {

@@ -9,7 +9,7 @@ export interface Topic<Data extends object> {
   defaults: NoInfer<Data>;
   /** `migrations[n]` turns the data of version n into that of version n + 1. */
   migrations?: Record<number, (data: unknown) => unknown>;
-  /** Gathers changes for this long before writing. Without it, each change is written at once. */
+  /** Gathers changes for this long, then waits for a turn. Without it, each change is written at once. */
   saveDelayMs?: number;
 }
 
