@@ -27,7 +27,7 @@ import { Vault } from './vault';
 import { openVoice } from './voice';
 
 const TOPIC_STORES = {
-  bindings: openBindings,
+  arm: openArm,
   car: openCar,
   devices: openDevices,
   diagnostics: openDiagnostics,
@@ -38,6 +38,7 @@ const TOPIC_STORES = {
   panels: openPanels,
   readings: openReadings,
   scan: createScan,
+  sequences: openSequences,
   switches: openSwitches,
   terminal: openTerminal,
   voice: openVoice,
@@ -56,18 +57,14 @@ export async function openApp(services: Services) {
   const vault = new Vault(services.storage, (problem) =>
     notices.show({ tone: 'danger', key: `storage.${problem}` }),
   );
-  const settings = await openSettings(vault);
+  const [settings, bindings] = await Promise.all([openSettings(vault), openBindings(vault)]);
   const link = new Link({
     routeTo: (endpoint) => routeTo(endpoint, services),
     lineEnding: () => LINE_ENDINGS[settings.getState().lineEnding],
   });
   const runs = createRuns(link, notices);
-  const context: StoreContext = { services, vault, link, notices, settings, runs };
+  const context: StoreContext = { services, vault, link, notices, settings, bindings, runs };
   const stores = await openTopicStores(context);
-  const [arm, sequences] = await Promise.all([
-    openArm(context, stores.bindings),
-    openSequences(context, stores.bindings),
-  ]);
   const connection = createConnection(context, stores.devices);
   stores.switches.follow(stores.readings);
   announceLinkTrouble(context);
@@ -82,8 +79,6 @@ export async function openApp(services: Services) {
   return {
     ...context,
     ...stores,
-    arm,
-    sequences,
     connection,
     async deleteAllData(): Promise<void> {
       await connection.disconnect();

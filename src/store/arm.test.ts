@@ -1,7 +1,8 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { LinkError } from '@/lib/link/errors';
+import { memoryContext } from '../../test/support/memoryContext';
 import { numberedPoses, pose } from '../../test/support/runData';
-import { openRunStores } from '../../test/support/runStores';
+import { openArm } from './arm';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -10,10 +11,11 @@ const pass = (ms) => vi.advanceTimersByTimeAsync(ms);
 const low = pose('Low', [0, 0, 0, 0, 0, 0]);
 const high = pose('High', [180, 180, 180, 180, 180, 180]);
 
-async function setUp(poses, playback = {}) {
-  const stores = await openRunStores();
-  stores.arm.setState((state) => ({ poses, playback: { ...state.playback, ...playback } }));
-  return stores;
+async function setUp(poses, playback = {}, traits = {}) {
+  const context = await memoryContext(traits);
+  const arm = await openArm(context);
+  arm.setState((state) => ({ poses, playback: { ...state.playback, ...playback } }));
+  return { ...context, arm };
 }
 
 test('a limit that is set in the middle of a smooth move holds from the next line', async () => {
@@ -62,12 +64,13 @@ test.each([
 
 test('a damaged joint or pose costs no other', async () => {
   const elbow = { name: '', limits: { min: 20, max: 100 } };
-  const { arm } = await openRunStores({
+  const stored = {
     arm: {
       joints: { base: { name: '', limits: { min: 90, max: 10 } }, elbow },
       poses: [pose('Bad', [1, 2, 3, 4, 5, 999]), low],
     },
-  });
+  };
+  const arm = await openArm(await memoryContext({ stored, onStorageProblem: vi.fn() }));
   expect(arm.getState()).toMatchObject({
     joints: { base: { limits: { min: 0, max: 180 } }, elbow },
     poses: [low],

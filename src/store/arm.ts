@@ -24,15 +24,12 @@ import type { Outcome } from '@/lib/link/link';
 import type { RunStep } from '@/lib/run/runner';
 import { LOOP } from '@/lib/run/sequence';
 import { resolveBindings } from '@/lib/wire/bindings';
-import type { BindingSource, StoreContext } from './context';
+import type { StoreContext } from './context';
 import { listActions } from './listActions';
 
 const CONTROL = 'arm.pose';
 
-export async function openArm(
-  { vault, link, notices, runs: { runner } }: StoreContext,
-  bindings: BindingSource,
-) {
+export async function openArm({ vault, link, notices, bindings, runs: { runner } }: StoreContext) {
   const [store, position] = await Promise.all([
     vault.open({
       name: 'arm',

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { bindingEntries, isSameBinding } from '@/lib/wire/bindingForm';
 import { defaultBinding, type Binding, type BoundControl, type PartOf } from '@/lib/wire/bindings';
-import type { StoreContext } from './context';
+import type { Vault } from './vault';
 
 const overrideSchema = v.object({ controlId: v.string(), button: v.string(), ...bindingEntries });
 
-export async function openBindings({ vault }: StoreContext) {
+export async function openBindings(vault: Vault) {
   const store = await vault.open({
     name: 'controlMaps',
     version: 1,
@@ -32,3 +32,5 @@ export async function openBindings({ vault }: StoreContext) {
     },
   });
 }
+
+export type BindingStore = Awaited<ReturnType<typeof openBindings>>;

@@ -1,13 +1,12 @@
 import { expect, test, vi } from 'vitest';
-import { connectedLink } from '../../test/support/memoryLink';
-import { memoryServices } from '../../test/support/memoryServices';
+import { memoryContext } from '../../test/support/memoryContext';
 import { resolveBindings } from '../lib/wire/bindings';
 import { openCar } from './car';
-import { Vault } from './vault';
 
 test('the speed counts as unsent once something else has sent another', async () => {
-  const { link, transport } = await connectedLink();
-  const car = await openCar({ link, vault: new Vault(memoryServices().services.storage, vi.fn()) });
+  const context = await memoryContext();
+  const { link, transport } = context;
+  const car = await openCar(context);
   const { speed } = resolveBindings('car');
   car.sendSpeed(10, speed);
   car.sendSpeed(20, speed);

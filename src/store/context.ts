@@ -1,6 +1,6 @@
 import type { Link } from '@/lib/link/link';
 import type { Services } from '@/lib/services';
-import type { BindingOverride } from '@/lib/wire/bindings';
+import type { BindingStore } from './bindings';
 import type { Notices } from './notices';
 import type { Runs } from './runs';
 import type { SettingsStore } from './settings';
@@ -13,10 +13,6 @@ export interface StoreContext {
   link: Link;
   notices: Notices;
   settings: SettingsStore;
+  bindings: BindingStore;
   runs: Runs;
-}
-
-/** The user's own commands, for a store that sends by itself. */
-export interface BindingSource {
-  getState(): { overrides: readonly BindingOverride[] };
 }

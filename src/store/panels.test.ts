@@ -1,11 +1,10 @@
 import { expect, test } from 'vitest';
-import { memoryServices } from '../../test/support/memoryServices';
+import { asStored, memoryServices } from '../../test/support/memoryServices';
 import { fullSetOfWidgets, storedPanel, widgets } from '../../test/support/panels';
 import { openApp } from './app';
 
 async function openCrane(items) {
-  const data = storedPanel(...items).panels;
-  const phone = memoryServices({ 'pinhelm.panels': JSON.stringify({ version: 1, data }) });
+  const phone = memoryServices(asStored(storedPanel(...items)));
   const app = await openApp(phone.services);
   const labels = () => app.panels.getState().items[0].widgets.map(({ label }) => label);
   return { ...phone, app, labels, actions: app.panels.widgetsOf('crane') };

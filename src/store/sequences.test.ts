@@ -1,10 +1,16 @@
 import { expect, test, vi } from 'vitest';
+import { memoryContext } from '../../test/support/memoryContext';
 import { numberedCommands, sequence } from '../../test/support/runData';
-import { openRunStores } from '../../test/support/runStores';
+import { openSequences } from './sequences';
+
+async function openWith(item, options) {
+  const context = await memoryContext({ stored: { sequences: { items: [item] } }, ...options });
+  return { ...context, sequences: await openSequences(context) };
+}
 
 test('neither adding nor undo makes a 201st step', async () => {
   const long = sequence('Long', numberedCommands(200), 0);
-  const { sequences, notices } = await openRunStores({ sequences: { items: [long] } });
+  const { sequences, notices } = await openWith(long);
   sequences.deleteStep('long', long.steps[0]);
   const { undo } = notices.getState().latest;
   sequences.placeStep('long', { id: 'x', command: 'X', waitMs: 0 }, 0);
@@ -17,7 +23,7 @@ test('neither adding nor undo makes a 201st step', async () => {
 
 test('deleting the sequence that runs stops it', async () => {
   const drive = sequence('Drive', ['F', 'L'], 60_000);
-  const { sequences, runs, transport } = await openRunStores({ sequences: { items: [drive] } });
+  const { sequences, runs, transport } = await openWith(drive);
   sequences.run(drive);
   sequences.delete(drive);
   await vi.waitFor(() => expect(transport.written).toEqual(['F', 'S']));
@@ -27,6 +33,6 @@ test('deleting the sequence that runs stops it', async () => {
 test('a step with a wait past the limit is dropped on opening, and the rest are kept', async () => {
   const stored = sequence('Slow', ['A', 'B'], 600_000);
   stored.steps[0].waitMs += 1;
-  const { sequences } = await openRunStores({ sequences: { items: [stored] } });
+  const { sequences } = await openWith(stored, { onStorageProblem: vi.fn() });
   expect(sequences.getState().items[0].steps).toEqual([stored.steps[1]]);
 });

@@ -1,16 +1,13 @@
 import * as v from 'valibot';
 import { MAX_STEPS, sequenceSchema, type Sequence, type Step } from '@/lib/run/sequence';
 import { stopLinesOf } from '@/lib/run/stopLines';
-import type { BindingSource, StoreContext } from './context';
+import type { StoreContext } from './context';
 import { listActions } from './listActions';
 
 /** `lastRun` is the sequence as it was when it started: edits apply from the next run. */
 const LIVE: { lastRun?: Sequence } = {};
 
-export async function openSequences(
-  { vault, link, notices, runs: { runner } }: StoreContext,
-  bindings: BindingSource,
-) {
+export async function openSequences({ vault, link, notices, bindings, runs: { runner } }: StoreContext) {
   const store = await vault.open(
     {
       name: 'sequences',

@@ -4,6 +4,13 @@ import { FakeBleManager } from '../../dev/ble/fakeBleManager';
 import { createEsp32 } from '../../dev/ble/fakePeripheral';
 import { FakeSpeechModule } from '../../dev/speech/fakeSpeechModule';
 
+/** The keys and values under which each topic's data would be stored. */
+export function asStored(topics) {
+  return Object.fromEntries(
+    Object.entries(topics).map(([name, data]) => [`pinhelm.${name}`, JSON.stringify({ version: 1, data })]),
+  );
+}
+
 /** A phone in memory with one BLE board nearby, for `openApp` in unit tests. */
 export function memoryServices(stored = {}) {
   const values = new Map(Object.entries(stored));
