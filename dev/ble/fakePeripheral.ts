@@ -2,7 +2,7 @@ import type { Characteristic } from '@/lib/link/ble/radio';
 import { Sketch, type SketchOptions } from '../boards/sketch';
 import { SerialWire } from './serialWire';
 
-export interface PeripheralSpec {
+interface PeripheralSpec {
   id: string;
   name: string | null;
   rssi: number;

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { epochMsSchema } from '@/lib/epoch';
 import type { ConnectionStatus } from '@/lib/link/connectionState';
 import type { LinkErrorCode, LinkWarningCode } from '@/lib/link/errors';
 import type { StoreContext } from './context';
@@ -9,15 +10,11 @@ export const MAX_DIAGNOSTIC_ENTRIES = 100;
 const codeSchema = <Code extends string>() =>
   v.custom<Code>((code) => typeof code === 'string' && /^[a-z]+$/i.test(code));
 
-const at = v.pipe(
-  v.number(),
-  v.check((epochMs) => !Number.isNaN(new Date(epochMs).getTime())),
-);
-const cause = v.optional(codeSchema<LinkErrorCode>());
+const common = { at: epochMsSchema, cause: v.optional(codeSchema<LinkErrorCode>()) };
 const entrySchema = v.variant('event', [
-  v.object({ at, cause, event: v.literal('status'), state: codeSchema<ConnectionStatus['state']>() }),
-  v.object({ at, cause, event: v.literal('warning'), code: codeSchema<LinkWarningCode>() }),
-  v.object({ at, cause, event: v.picklist(['unsent', 'boardStopped']) }),
+  v.object({ ...common, event: v.literal('status'), state: codeSchema<ConnectionStatus['state']>() }),
+  v.object({ ...common, event: v.literal('warning'), code: codeSchema<LinkWarningCode>() }),
+  v.object({ ...common, event: v.picklist(['unsent', 'boardStopped']) }),
 ]);
 
 export type DiagnosticEntry = v.InferOutput<typeof entrySchema>;

@@ -96,14 +96,14 @@ export async function openSwitches({ vault, link, notices }: StoreContext) {
       const due = state.items.filter((item) => needsOffCommand(item, isShownOn(state, item)));
       await Promise.all(due.map((item) => flip(item, false)));
     },
-    /** Keeps each switch that has a reading key in step with these readings, until told to stop. */
-    follow(readings: Pick<StoreApi<Reports>, 'getState' | 'subscribe'>): () => void {
+    /** Keeps each switch that has a reading key in step with these readings. */
+    follow(readings: Pick<StoreApi<Reports>, 'getState' | 'subscribe'>): void {
       const read = () => {
         reports = readings.getState().latest;
         applyReports();
       };
       read();
-      return readings.subscribe(read);
+      readings.subscribe(read);
     },
   });
 }

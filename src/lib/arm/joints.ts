@@ -1,6 +1,7 @@
 import * as v from 'valibot';
+import { servoFormSchema } from '../controls/servo';
 import { clamp } from '../numbers';
-import { integerSchema, MAX_NAME_LENGTH, rangeSchema, textSchema } from '../text/fields';
+import { integerSchema } from '../text/fields';
 import { ANGLE_RANGE, type BoundPart } from '../wire/bindings';
 
 /** In the order of their angles in a pose and on the wire. */
@@ -8,11 +9,8 @@ export const JOINTS = ['base', 'shoulder', 'elbow', 'wrist', 'roll', 'gripper'] 
 
 export const anglesSchema = v.pipe(v.array(integerSchema(ANGLE_RANGE)), v.length(JOINTS.length));
 
-export const jointSchema = v.object({
-  /** Empty for the usual name, which follows the language. */
-  name: textSchema(MAX_NAME_LENGTH),
-  limits: rangeSchema(ANGLE_RANGE),
-});
+/** A joint is a servo. Its name is empty for the usual one, which follows the language. */
+export const jointSchema = servoFormSchema;
 
 /** A map, so that one damaged joint does not cost the others their limits. */
 export const jointsSchema = v.object(
@@ -21,7 +19,7 @@ export const jointsSchema = v.object(
 
 export type JointId = (typeof JOINTS)[number];
 export type Joint = v.InferOutput<typeof jointSchema>;
-export type Joints = v.InferOutput<typeof jointsSchema>;
+type Joints = v.InferOutput<typeof jointsSchema>;
 export type Angles = number[];
 
 const CENTRE = 90;

@@ -24,7 +24,7 @@ export const playbackSchema = v.object({
 });
 
 export type Pose = v.InferOutput<typeof poseSchema>;
-export type Playback = v.InferOutput<typeof playbackSchema>;
+type Playback = v.InferOutput<typeof playbackSchema>;
 
 export const DEFAULT_PLAYBACK: Playback = { delayMs: 1000, loop: false, smooth: false, degreesPerSecond: 60 };
 

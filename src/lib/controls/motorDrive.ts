@@ -1,6 +1,6 @@
 import type { Link } from '../link/link';
 import type { BoundPart } from '../wire/bindings';
-import { standstill } from './speed';
+import { standstill, standstillLine } from './speed';
 
 const CONTROL = 'motor.speed';
 
@@ -22,7 +22,7 @@ export class MotorDrive {
   setSpeed(speed: number, bindings: MotorBindings): void {
     if (speed === standstill(bindings.speed)) return this.stop(bindings);
     this.speed = speed;
-    this.link.hold(CONTROL, stopLine(bindings));
+    this.link.hold(CONTROL, standstillLine(bindings.speed));
     this.link.value(CONTROL, bindings.speed.exactLine(speed));
     this.link.setLeftTurning(CONTROL, true);
   }
@@ -31,14 +31,14 @@ export class MotorDrive {
   async setDirection(direction: MotorDirection, bindings: MotorBindings): Promise<void> {
     const speed = direction === this.direction ? undefined : this.speed;
     this.direction = direction;
-    if (speed !== undefined) void this.link.command(stopLine(bindings), { control: CONTROL });
+    if (speed !== undefined) void this.link.command(standstillLine(bindings.speed), { control: CONTROL });
     const told = this.link.command(bindings[direction].command);
     if (speed !== undefined) void this.link.command(bindings.speed.exactLine(speed), { control: CONTROL });
     if ((await told) !== 'written' && this.direction === direction) this.direction = undefined;
   }
 
   stop(bindings: MotorBindings): void {
-    void this.link.stop(CONTROL, stopLine(bindings));
+    void this.link.stop(CONTROL, standstillLine(bindings.speed));
     this.markStopped();
   }
 
@@ -46,8 +46,4 @@ export class MotorDrive {
     this.speed = undefined;
     this.link.setLeftTurning(CONTROL, false);
   }
-}
-
-function stopLine({ speed }: MotorBindings): string {
-  return speed.exactLine(standstill(speed));
 }

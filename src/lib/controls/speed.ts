@@ -9,3 +9,5 @@ export function standstill(speed: BoundPart): number {
   const { min, max } = speedRange(speed);
   return clamp(0, min, max);
 }
+
+export const standstillLine = (speed: BoundPart): string => speed.exactLine(standstill(speed));

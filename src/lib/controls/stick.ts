@@ -1,7 +1,7 @@
 import type { Link } from '../link/link';
 
 /** Each axis runs from -1 to 1, with right and up positive. */
-export type Push = { x: number; y: number };
+type Push = { x: number; y: number };
 
 export interface StickFeel {
   /** The share of the travel, from the centre, that counts as no push. */

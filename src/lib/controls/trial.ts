@@ -1,7 +1,7 @@
 import type { Link } from '../link/link';
 import { bindPart, defaultBinding, type Binding, type BoundControl, type PartOf } from '../wire/bindings';
 import { PadGroup, type PadAction } from './padGroup';
-import { speedRange, standstill } from './speed';
+import { speedRange, standstill, standstillLine } from './speed';
 import { AT_CENTRE } from './stick';
 
 export const TRIAL_MS = 500;
@@ -21,7 +21,7 @@ export function planTrial({ control, part, stop, angles }: TrialSetting, binding
   const bound = bindPart(defaultBinding(control, part), binding);
   if (control === 'motor' && part === 'speed') {
     const halfSpeed = (standstill(bound) + speedRange(bound).max) / 2;
-    return { command: bound.exactLine(halfSpeed), release: bound.exactLine(standstill(bound)) };
+    return { command: bound.exactLine(halfSpeed), release: standstillLine(bound) };
   }
   const command = bound.range ? bound.line({ ...SAMPLE_VALUES, ...angles }) : bound.command;
   if (part === 'leftStick' || part === 'rightStick') return { command, release: bound.line(AT_CENTRE) };

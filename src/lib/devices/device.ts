@@ -28,7 +28,7 @@ const wifiDeviceSchema = v.object({
 
 export const deviceSchema = v.variant('transport', [bleDeviceSchema, wifiDeviceSchema]);
 
-export type BleDevice = v.InferOutput<typeof bleDeviceSchema>;
+type BleDevice = v.InferOutput<typeof bleDeviceSchema>;
 export type WifiDevice = v.InferOutput<typeof wifiDeviceSchema>;
 export type Device = BleDevice | WifiDevice;
 

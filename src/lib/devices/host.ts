@@ -4,7 +4,7 @@ import { toAsciiDigits } from '../text/parseNumber';
 export const PORT_RANGE = { min: 1, max: 65535 };
 
 /** What a Host field says. Only what was typed is present, so the rest of the form keeps its values. */
-export interface TypedAddress {
+interface TypedAddress {
   host: string;
   port?: number;
   protocol?: 'ws' | 'http';

@@ -36,7 +36,7 @@ const fieldsSchema = v.object({
   ...pollFields,
 });
 
-export type WifiFormInput = v.InferInput<typeof fieldsSchema>;
+type WifiFormInput = v.InferInput<typeof fieldsSchema>;
 export type WifiFormOutput = v.InferOutput<typeof fieldsSchema>;
 
 /** Moves whatever was pasted into Host, such as a port or a path, to the field where it belongs. */

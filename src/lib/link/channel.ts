@@ -25,7 +25,7 @@ export interface Route {
   probe?: Probe;
 }
 
-export interface ChannelOptions extends Route {
+interface ChannelOptions extends Route {
   endpoint: Endpoint;
   events: Emitter<LinkEvents>;
   /** Waits for a challenge even without a token, to learn whether the board wants one. */

@@ -11,7 +11,7 @@ import { createLinkEmitter, type RestReason } from './events';
 import type { Outbox } from './outbox/outbox';
 import type { OwedRelease } from './outbox/owedReleases';
 
-export interface ConnectionOptions {
+interface ConnectionOptions {
   routeTo(endpoint: Endpoint): Route;
   lineEnding(): string;
 }

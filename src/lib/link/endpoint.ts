@@ -1,4 +1,4 @@
-export interface BleEndpoint {
+interface BleEndpoint {
   transport: 'ble';
   bleId: string;
 }

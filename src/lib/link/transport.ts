@@ -2,7 +2,7 @@ import { createNanoEvents, type Unsubscribe } from 'nanoevents';
 import { LinkError, type LinkErrorCode, type LinkWarningCode } from './errors';
 import { LineReader, type LineListener } from './lineReader';
 
-export type TransportState = 'idle' | 'connecting' | 'open' | 'closed';
+type TransportState = 'idle' | 'connecting' | 'open' | 'closed';
 
 /** Moves lines to and from one board. It connects once; a new attempt takes a new transport. */
 export interface Transport {

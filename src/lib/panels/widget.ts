@@ -1,28 +1,20 @@
 import * as v from 'valibot';
 import { idSchema } from '../ids';
-import type { Range } from '../numbers';
 import { readingKeySchema } from '../readings/key';
-import { nameSchema, rangeSchema } from '../text/fields';
+import { nameSchema } from '../text/fields';
 import { packMessage } from '../text/message';
 import { commandSchema, MAX_COMMAND_LENGTH, optionalCommandSchema } from '../wire/command';
-import { fillTemplate, templateSchema } from '../wire/template';
+import { fitsWhenFilled, templateSchema, wireRangeSchema } from '../wire/template';
 
 export const WIDGET_TYPES = ['button', 'switch', 'slider', 'joystick', 'label'] as const;
 
 const common = { id: idSchema, label: nameSchema };
-const range = rangeSchema({ min: -99_999, max: 99_999 });
 
 /** A button or switch has no number to put there, so the board would get the braces. */
 const hasNoPlaceholder = v.check(
   (command: string) => !/\{[vxy]\}/i.test(command),
   packMessage('panels.form.noPlaceholder'),
 );
-
-function fitsWhenFilled({ cmd, range: { min, max } }: { cmd: string; range: Range }): boolean {
-  return [min, max].every(
-    (end) => fillTemplate(cmd, { v: end, x: end, y: end }).length <= MAX_COMMAND_LENGTH,
-  );
-}
 
 const TOO_LONG_FILLED = packMessage('panels.form.tooLongFilled', { max: MAX_COMMAND_LENGTH });
 
@@ -42,16 +34,27 @@ export const widgetSchema = v.variant('type', [
     isOn: v.boolean(),
   }),
   v.pipe(
-    v.object({ ...common, type: v.literal('slider'), cmd: templateSchema(['v']), range, value: v.number() }),
+    v.object({
+      ...common,
+      type: v.literal('slider'),
+      cmd: templateSchema(['v']),
+      range: wireRangeSchema,
+      value: v.number(),
+    }),
     v.forward(
-      v.check((slider) => fitsWhenFilled(slider), TOO_LONG_FILLED),
+      v.check((slider) => fitsWhenFilled(slider.cmd, slider.range), TOO_LONG_FILLED),
       ['cmd'],
     ),
   ),
   v.pipe(
-    v.object({ ...common, type: v.literal('joystick'), cmd: templateSchema(['x', 'y']), range }),
+    v.object({
+      ...common,
+      type: v.literal('joystick'),
+      cmd: templateSchema(['x', 'y']),
+      range: wireRangeSchema,
+    }),
     v.forward(
-      v.check((joystick) => fitsWhenFilled(joystick), TOO_LONG_FILLED),
+      v.check((joystick) => fitsWhenFilled(joystick.cmd, joystick.range), TOO_LONG_FILLED),
       ['cmd'],
     ),
   ),

@@ -2,7 +2,7 @@ import type { Quantity } from './quantity';
 import type { Arrival } from './readingFeed';
 import { MAX_TILES, newTile, type SensorTile } from './tile';
 
-export const MAX_SAMPLES = 100;
+const MAX_SAMPLES = 100;
 
 /** A board that printed a key this recently will print it again, so an echo has nothing to add. */
 const SPEAKS_FOR_ITSELF_MS = 60_000;

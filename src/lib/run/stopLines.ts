@@ -1,4 +1,4 @@
-import { standstill } from '../controls/speed';
+import { standstillLine } from '../controls/speed';
 import { resolveBindings, type BindingOverride, type BoundPart } from '../wire/bindings';
 import type { Sequence } from './sequence';
 
@@ -20,7 +20,7 @@ function motions(overrides: readonly BindingOverride[]): { starters: BoundPart[]
     // The car's speed may be the same line as the motor's. A needless stop is the safer mistake.
     {
       starters: [motor.speed, motor.forward, motor.reverse],
-      stop: motor.speed.exactLine(standstill(motor.speed)),
+      stop: standstillLine(motor.speed),
     },
     ...[leftStick, rightStick].map((stick) => ({ starters: [stick], stop: stick.line(ZEROS) })),
     ...[a, b, x, y].map((button) => ({ starters: [button], stop: button.release ?? '' })),

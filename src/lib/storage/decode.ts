@@ -7,7 +7,7 @@ const envelopeSchema = v.pipe(
   v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.unknown() }),
 );
 
-export interface Decoded<Data> {
+interface Decoded<Data> {
   data: Data;
   problem?: StorageProblem;
 }

@@ -1,15 +1,14 @@
 import * as v from 'valibot';
-import { integerSchema, rangeSchema } from '../text/fields';
+import { integerSchema } from '../text/fields';
 import { packMessage } from '../text/message';
 import type { Binding } from './bindings';
 import { commandSchema, MAX_COMMAND_LENGTH, optionalCommandSchema } from './command';
-import { fillTemplate, placeholdersIn, templateSchema } from './template';
+import { fitsWhenFilled, placeholdersIn, templateSchema, wireRangeSchema } from './template';
 
 /** The link sends no value more often than every 50 ms. */
 const REPEAT_RANGE_MS = { min: 50, max: 5000 };
 export const USUAL_REPEAT_MS = 100;
 
-const wireRangeSchema = rangeSchema({ min: -99_999, max: 99_999 });
 const repeatSchema = v.lazy((input) => (input === 0 ? v.literal(0) : integerSchema(REPEAT_RANGE_MS)));
 
 export const bindingEntries = {
@@ -19,18 +18,11 @@ export const bindingEntries = {
   repeatMs: v.optional(repeatSchema),
 };
 
-export interface BindingInput {
+interface BindingInput {
   command: string;
   range?: { min: number | string; max: number | string };
   release?: string;
   repeatMs?: number | string;
-}
-
-function fitsWhenFilled({ command, range }: Binding): boolean {
-  return Object.values(range ?? {}).every((end) => {
-    const values = Object.fromEntries(placeholdersIn(command).map((name) => [name, Number(end)]));
-    return fillTemplate(command, values).length <= MAX_COMMAND_LENGTH;
-  });
 }
 
 /** The rules for a user's own version of `standard`. */
@@ -40,7 +32,7 @@ export function bindingSchema(standard: Binding): v.GenericSchema<BindingInput, 
     v.object({ ...bindingEntries, command }),
     v.forward(
       v.check(
-        (binding) => fitsWhenFilled(binding),
+        (binding) => !binding.range || fitsWhenFilled(binding.command, binding.range),
         packMessage('validation.tooLong', { max: MAX_COMMAND_LENGTH }),
       ),
       ['command'],

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
+import type { Range } from '../numbers';
+import { rangeSchema } from '../text/fields';
 import { packMessage } from '../text/message';
-import { commandSchema } from './command';
+import { commandSchema, MAX_COMMAND_LENGTH } from './command';
 
 const PLACEHOLDER = /\{(\w+)\}/g;
 
@@ -32,4 +34,14 @@ export function templateSchema(names: readonly string[]) {
       packMessage('validation.missingPlaceholder', { allowed }),
     ),
   );
+}
+
+/** The numbers that a template may be filled with. */
+export const wireRangeSchema = rangeSchema({ min: -99_999, max: 99_999 });
+
+export function fitsWhenFilled(template: string, { min, max }: Range): boolean {
+  return [min, max].every((end) => {
+    const values = Object.fromEntries(placeholdersIn(template).map((name) => [name, end]));
+    return fillTemplate(template, values).length <= MAX_COMMAND_LENGTH;
+  });
 }

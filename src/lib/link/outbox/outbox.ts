@@ -11,7 +11,7 @@ export const WRITE_DEADLINE_MS = 3000;
 /** Behind a long run of commands, a board that is never pinged would be taken for dead. */
 const PING_PATIENCE_MS = 1000;
 
-export interface OutboxHooks {
+interface OutboxHooks {
   lineEnding: LineEndingFor;
   /** A write ended. `reached` says that the board has the line, even if it then refused it. */
   onWriteEnd(entry: Entry, reached: boolean): void;
