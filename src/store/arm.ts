@@ -25,7 +25,7 @@ import type { RunStep } from '@/lib/run/runner';
 import { LOOP } from '@/lib/run/sequence';
 import { resolveBindings } from '@/lib/wire/bindings';
 import type { StoreContext } from './context';
-import { listActions } from './listActions';
+import { limitTo, listActions } from './listActions';
 
 const CONTROL = 'arm.pose';
 
@@ -46,9 +46,11 @@ export async function openArm({ vault, link, notices, bindings, runs: { runner }
       saveDelayMs: 1000,
     }),
   ]);
+  const checkRoom = limitTo(MAX_POSES, 'arm.full', notices);
   const poses = listActions<Pose>(
     () => store.getState().poses,
     (changed) => store.setState({ poses: changed }),
+    checkRoom,
   );
   const limited = (angles: Angles) => withinLimits(angles, store.getState().joints);
   const currentAngles = () => limited(position.getState().angles);
@@ -85,18 +87,11 @@ export async function openArm({ vault, link, notices, bindings, runs: { runner }
     }
   }
 
-  /** Says so when there is none. */
-  function checkRoom(): boolean {
-    const hasRoom = store.getState().poses.length < MAX_POSES;
-    if (!hasRoom) notices.show({ tone: 'danger', key: 'arm.full', params: { max: MAX_POSES } });
-    return hasRoom;
-  }
-
   return Object.assign(store, {
     position,
     poses,
     currentAngles,
-    checkRoom,
+    checkRoom: () => checkRoom(store.getState().poses.length),
 
     setJoint(id: JointId, joint: Joint): void {
       store.setState(({ joints }) => ({ joints: { ...joints, [id]: joint } }));
@@ -107,7 +102,7 @@ export async function openArm({ vault, link, notices, bindings, runs: { runner }
       const undo = () => {
         const isFree = v.is(poseNameSchema(store.getState().poses), name);
         if (!isFree) notices.show({ tone: 'danger', key: 'arm.nameTaken' });
-        else if (checkRoom()) putBack();
+        else putBack();
       };
       notices.showDeleted(name, undo);
     },

@@ -4,7 +4,7 @@ import { lightSchema, MAX_FAVOURITES, type Effect, type Light } from '@/lib/ligh
 import type { Outcome } from '@/lib/link/link';
 import { BYTE_RANGE, type Bindings } from '@/lib/wire/bindings';
 import type { StoreContext } from './context';
-import { listActions } from './listActions';
+import { limitTo, listActions } from './listActions';
 
 const COLOUR = { control: 'lights.colour' };
 const BRIGHTNESS = { control: 'lights.brightness' };
@@ -36,6 +36,7 @@ export async function openLights({ vault, link, notices }: StoreContext) {
   const favourites = listActions(
     () => store.getState().favourites,
     (items) => store.setState({ favourites: items }),
+    limitTo(MAX_FAVOURITES, 'lights.favourites.full', notices),
   );
   let earlierChanges: Promise<unknown> = Promise.resolve();
 
@@ -87,10 +88,7 @@ export async function openLights({ vault, link, notices }: StoreContext) {
 
   return Object.assign(store, {
     controlsFor,
-    addFavourite(colour: string): void {
-      if (store.getState().favourites.length < MAX_FAVOURITES) favourites.put({ id: colour });
-      else notices.show({ tone: 'danger', key: 'lights.favourites.full', params: { max: MAX_FAVOURITES } });
-    },
+    addFavourite: (colour: string) => favourites.put({ id: colour }),
     removeFavourite(colour: string): void {
       notices.showDeleted(colour, favourites.remove(colour));
     },

@@ -3,7 +3,7 @@ import { newId } from '@/lib/ids';
 import { MAX_WIDGETS, PANEL_FULL, panelSchema, type Panel } from '@/lib/panels/panel';
 import type { Widget } from '@/lib/panels/widget';
 import type { StoreContext } from './context';
-import { listActions, type ListActions } from './listActions';
+import { limitTo, listActions, type ListActions } from './listActions';
 
 const now = () => new Date().toISOString();
 
@@ -26,14 +26,11 @@ export async function openPanels({ vault, notices }: StoreContext) {
     },
     rename: (id: string, name: string) => list.update(id, { name, updatedAt: now() }),
     remove: list.remove,
-    /** An edit that would overfill the panel, such as a late undo, is refused with a notice. */
     widgetsOf: (panelId: string): ListActions<Widget> =>
       listActions(
         () => read().find(({ id }) => id === panelId)?.widgets ?? [],
-        (widgets) => {
-          if (widgets.length > MAX_WIDGETS) notices.show({ tone: 'danger', ...PANEL_FULL });
-          else list.update(panelId, { widgets, updatedAt: now() });
-        },
+        (widgets) => list.update(panelId, { widgets, updatedAt: now() }),
+        limitTo(MAX_WIDGETS, PANEL_FULL.key, notices),
       ),
   });
 }

@@ -1,9 +1,15 @@
 import * as v from 'valibot';
 import type { StoreApi } from 'zustand/vanilla';
 import { newId } from '@/lib/ids';
-import { needsOffCommand, switchSchema, type SwitchForm, type SwitchItem } from '@/lib/switches/switch';
+import {
+  MAX_SWITCHES,
+  needsOffCommand,
+  switchSchema,
+  type SwitchForm,
+  type SwitchItem,
+} from '@/lib/switches/switch';
 import type { StoreContext } from './context';
-import { listActions } from './listActions';
+import { limitTo, listActions } from './listActions';
 
 interface LiveSwitches {
   /** Flips whose commands are still on their way, oldest first. They are shown, but not yet saved. */
@@ -34,6 +40,7 @@ export async function openSwitches({ vault, link, notices }: StoreContext) {
   const list = listActions(
     () => store.getState().items,
     (items) => store.setState({ items }),
+    limitTo(MAX_SWITCHES, 'switches.full', notices),
   );
 
   // A report says nothing of a command that was written after it, nor of a later connection.

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { phraseSchema } from '@/lib/voice/phrase';
+import { MAX_PHRASES, phraseSchema } from '@/lib/voice/phrase';
 import { AT_REST, VoiceSession } from '@/lib/voice/voiceSession';
 import type { StoreContext } from './context';
-import { listActions } from './listActions';
+import { limitTo, listActions } from './listActions';
 
 const schema = v.object({
   phrases: v.array(phraseSchema),
@@ -10,7 +10,7 @@ const schema = v.object({
   onlineAllowed: v.boolean(),
 });
 
-export async function openVoice({ vault, link, services }: StoreContext) {
+export async function openVoice({ vault, link, services, notices }: StoreContext) {
   const store = await vault.open(
     { name: 'voice', version: 1, schema, defaults: { phrases: [], onlineAllowed: false } },
     AT_REST,
@@ -36,6 +36,7 @@ export async function openVoice({ vault, link, services }: StoreContext) {
     ...listActions(
       () => store.getState().phrases,
       (phrases) => store.setState({ phrases }),
+      limitTo(MAX_PHRASES, 'voice.phrases.full', notices),
     ),
     allowOnline: (onlineAllowed: boolean) => store.setState({ onlineAllowed }),
   });
