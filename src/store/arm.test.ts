@@ -49,6 +49,15 @@ test('a pose that could not be sent is not taken for the arm’s position', asyn
   expect(transport.written).toEqual(['A:90,90,91,90,90,90']);
 });
 
+test('when several poses are lost with the link, the arm stays at the last that was written', async () => {
+  const { arm, transport } = await setUp([low, high], {}, { writeMs: 100 });
+  for (const next of [low, high, high]) arm.play(next);
+  await pass(150);
+  transport.dropLink();
+  await pass(0);
+  expect(arm.currentAngles()).toEqual(low.angles);
+});
+
 test.each([
   ['a 51st pose', 'Another', 'arm.full'],
   ['two poses of one name', 'pose  1', 'arm.nameTaken'],

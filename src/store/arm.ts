@@ -62,12 +62,19 @@ export async function openArm({ vault, link, notices, bindings, runs: { runner }
     return armLine(resolveBindings('arm', bindings.getState().overrides).pose, angles);
   }
 
+  /** Where the arm stays if the moves that are on their way all fail. */
+  let reached = position.getState();
+  let movesOnTheirWay = 0;
+
   async function moveTo(angles: Angles): Promise<Outcome> {
-    const before = position.getState();
+    if (movesOnTheirWay === 0) reached = position.getState();
+    movesOnTheirWay += 1;
     const line = aimAt(angles);
     const aimed = position.getState();
     const outcome = await link.command(line, { control: CONTROL });
-    if (outcome !== 'written' && position.getState() === aimed) position.setState(before);
+    movesOnTheirWay -= 1;
+    if (outcome === 'written') reached = aimed;
+    else if (position.getState() === aimed) position.setState(reached);
     return outcome;
   }
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { speedIn } from '@/lib/controls/speed';
 import type { Binding, BoundPart } from '@/lib/wire/bindings';
 import type { StoreContext } from './context';
 
@@ -14,15 +15,13 @@ interface LiveCar {
   speedSentAs?: Binding;
 }
 
-const withoutNumbers = (line: string) => line.replace(/-?\d+/g, '#');
-
 export async function openCar({ vault, link }: StoreContext) {
   const live: LiveCar = {};
   const store = await vault.open(
     { name: 'car', version: 1, schema, defaults: { speedShare: 200 / 255 } },
     live,
   );
-  let asked: { line: string; hasArrived: boolean } | undefined;
+  let asked: { line: string; binding: BoundPart; hasArrived: boolean } | undefined;
 
   function forgetSpeed(): void {
     asked = undefined;
@@ -34,12 +33,12 @@ export async function openCar({ vault, link }: StoreContext) {
   link.events.on('sent', (line) => {
     if (line === asked?.line) asked.hasArrived = true;
     // Another screen has set the speed.
-    else if (asked?.hasArrived && withoutNumbers(line) === withoutNumbers(asked.line)) forgetSpeed();
+    else if (asked?.hasArrived && speedIn(line, asked.binding) !== undefined) forgetSpeed();
   });
 
   return Object.assign(store, {
     sendSpeed(speed: number, binding: BoundPart): void {
-      asked = { line: binding.exactLine(speed), hasArrived: false };
+      asked = { line: binding.exactLine(speed), binding, hasArrived: false };
       link.value('car.speed', asked.line);
       if (store.getState().speedSentAs !== binding) store.setState({ speedSentAs: binding });
     },

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { MotorDrive, type MotorDirection } from '@/lib/controls/motorDrive';
 import { newServo, servoSchema, withinLimits, type Servo, type ServoId } from '@/lib/controls/servo';
-import type { Bindings } from '@/lib/wire/bindings';
+import { resolveBindings, type Bindings } from '@/lib/wire/bindings';
 import type { StoreContext } from './context';
 import { listActions } from './listActions';
 
@@ -16,7 +16,7 @@ const servosSchema = v.pipe(
   v.nonEmpty(),
 );
 
-export async function openMotor({ vault, link, notices }: StoreContext) {
+export async function openMotor({ vault, link, notices, bindings: bindingStore }: StoreContext) {
   const live: LiveMotor = { sentAngles: {} };
   const store = await vault.open(
     {
@@ -34,6 +34,12 @@ export async function openMotor({ vault, link, notices }: StoreContext) {
     (items) => store.setState({ servos: items.map(withinLimits).sort((a, b) => (a.id < b.id ? -1 : 1)) }),
   );
 
+  link.events.on('sent', (line, control) => {
+    const { speed, direction } = drive;
+    if (speed === undefined && direction === undefined) return;
+    drive.noteSent(line, control, resolveBindings('motor', bindingStore.getState().overrides));
+    if (drive.speed !== speed || drive.direction !== direction) showDrive();
+  });
   link.events.on('rest', (reason) => {
     if (reason === 'inactive' && drive.speed !== undefined)
       notices.show({ tone: 'info', key: 'motor.stoppedForSafety' });

@@ -11,3 +11,9 @@ export function standstill(speed: BoundPart): number {
 }
 
 export const standstillLine = (speed: BoundPart): string => speed.exactLine(standstill(speed));
+
+/** The speed that a line sets, if it is one of this part's lines. */
+export function speedIn(line: string, speed: BoundPart): number | undefined {
+  const value = parseInt(line.slice(speed.command.search(/\{v\}/i)), 10);
+  return Number.isInteger(value) && speed.exactLine(value) === line ? value : undefined;
+}

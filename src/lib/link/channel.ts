@@ -141,7 +141,7 @@ export class Channel {
     // Only over HTTP does a finished write come from the sketch, and so prove it alive.
     if (reached && this.options.transport.kind === 'http') this.heard();
     const isUsersLine = entry.kind !== 'internal' && entry.control !== CANCEL_CUT_LINE.control;
-    if (reached && isUsersLine) this.options.events.emit('sent', entry.line);
+    if (reached && isUsersLine) this.options.events.emit('sent', entry.line, entry.control);
     this.deliverHeldBack();
   }
 

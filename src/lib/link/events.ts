@@ -9,7 +9,7 @@ export interface LinkEvents {
   status: (status: ConnectionStatus) => void;
   rssi: (rssi: number) => void;
   /** A line has reached the board. Link lines are left out. */
-  sent: (line: string) => void;
+  sent: (line: string, control?: string) => void;
   /** A line that the user asked for failed or was cancelled. */
   unsent: (line: string, cause: LinkErrorCode) => void;
   /** A line from the board, always after the `sent` that it answers. Link lines are never `whole`. */
