@@ -82,6 +82,8 @@ export async function openApp(services: Services) {
     connection,
     async deleteAllData(): Promise<void> {
       await connection.disconnect();
+      link.forgetBoards();
+      runs.forget();
       // Tokens first: a device whose save is waiting for the keychain would otherwise land after the wipe.
       await stores.devices.tokens.removeAll().finally(() => vault.wipe());
     },

@@ -39,7 +39,9 @@ export async function openDevices({ vault, services, notices }: StoreContext) {
       const { id, transport } = device;
       if (transport === 'wifi' && !(await succeeds(token ? tokens.set(id, token) : tokens.remove(id))))
         return false;
-      list.put({ ...device, isDefault: device.isDefault || read().length === 0 });
+      // The caller's copy may be older than the user's choice of a default.
+      const isDefault = read().find((saved) => saved.id === id)?.isDefault ?? read().length === 0;
+      list.put({ ...device, isDefault });
       return true;
     },
     async remove(id: string): Promise<void> {

@@ -67,12 +67,17 @@ export async function openReadings({ vault, link }: StoreContext) {
     const arrivals = whole && feed.read(line, Date.now());
     if (arrivals) batch.add({ line, arrivals });
   });
-  link.events.on('status', ({ state }) => {
-    // A board may speak before it counts as connected, so the slate is wiped on every other change.
-    if (state === 'connected') return;
+
+  function endConnection(): void {
     batch.flush();
     feed = new ReadingFeed();
     store.setState({ isReceiving: false, unreadLine: undefined });
+  }
+  // A board may speak before it counts as connected, so the slate is wiped on every other change.
+  link.events.on('status', ({ state }) => state !== 'connected' && endConnection());
+  link.events.on('boardChanged', () => {
+    endConnection();
+    store.setState({ ...NOTHING_YET, lastValues: [] });
   });
 
   const tileActions = listActions<SensorTile>(

@@ -24,7 +24,13 @@ export function createRuns(link: Link, notices: Notices) {
     notices.show({ tone: 'danger', key: 'autoRun.endedEarly', detail: { key: `autoRun.ends.${run.end}` } });
   });
 
-  return Object.assign(store, { runner });
+  return Object.assign(store, {
+    runner,
+    forget(): void {
+      runner.forget();
+      store.setState({ run: undefined });
+    },
+  });
 }
 
 export type Runs = ReturnType<typeof createRuns>;

@@ -2,6 +2,7 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { TokenKeeper } from '@/lib/storage/tokenKeeper';
 import { bleDevice, wifiDevice } from '../../test/support/appDriver';
 import { memoryServices } from '../../test/support/memoryServices';
+import { sequence } from '../../test/support/runData';
 import { openApp } from './app';
 
 const TOKEN = 'open-sesame';
@@ -56,6 +57,32 @@ test('leaving the foreground saves the lines that were still gathering', async (
   expect(values.get('pinhelm.terminal')).toContain('LAST');
 });
 
+describe('the default device', () => {
+  const defaultsOf = ({ devices }) =>
+    devices
+      .getState()
+      .items.filter(({ isDefault }) => isDefault)
+      .map(({ id }) => id);
+
+  test('is not changed by saving an older copy of a device', async () => {
+    const { app, board } = await openUsedApp();
+    app.devices.setDefault(garage.id);
+    await app.devices.save(bleDevice(board.spec, { isDefault: true }));
+    await app.devices.save(garage, TOKEN);
+    expect(defaultsOf(app)).toEqual([garage.id]);
+  });
+
+  test('has no heir, so no board connects at launch that the user did not choose', async () => {
+    const { app, services, board } = await openUsedApp();
+    await app.devices.remove(bleDevice(board.spec).id);
+    await vi.advanceTimersByTimeAsync(1000);
+    const restarted = await openApp(services);
+    await vi.advanceTimersByTimeAsync(1000);
+    expect(defaultsOf(restarted)).toEqual([]);
+    expect([app.link.status.state, restarted.link.status.state]).toEqual(['idle', 'idle']);
+  });
+});
+
 describe('tokens', () => {
   test('outlive a restart, outside the plain store, and go with their device', async () => {
     const { services, values, secretValues } = await openUsedApp();
@@ -91,6 +118,23 @@ describe('deleting all data', () => {
     expect(app.terminal.getState().lines).toEqual([]);
     expect(app.diagnostics.getState().entries).toEqual([]);
     expect(app.settings.getState()).toMatchObject({ theme: 'system', haptics: true, diagnostics: false });
+  });
+
+  test('forgets the last run, and the stop that a lost board was owed', async () => {
+    const { app, board } = await openUsedApp();
+    app.sequences.run(sequence('Open', ['OPEN'], 60_000, { stopCommand: 'LOCK' }));
+    await vi.advanceTimersByTimeAsync(100);
+    board.powerOff();
+    await vi.advanceTimersByTimeAsync(100);
+    await deleteAllData(app);
+    expect(app.runs.getState().run).toBeUndefined();
+    board.powerOn();
+    void app.connection.connect(bleDevice(board.spec));
+    await vi.advanceTimersByTimeAsync(5000);
+    app.runs.runner.halt();
+    await vi.advanceTimersByTimeAsync(100);
+    expect(app.link.status.state).toBe('connected');
+    expect(board.received).toEqual(['OPEN']);
   });
 
   test('fails if a token stays, and finishes at the next try', async () => {

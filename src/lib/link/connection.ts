@@ -26,6 +26,7 @@ export class Connection {
   private readonly owed = new Map<string, OwedRelease[]>();
   private endpoint?: Endpoint;
   private current?: { channel: Channel; address: string };
+  private lastAddress?: string;
   /** Attempts are numbered, so that the result of one that was overtaken is dropped. */
   private attempt = 0;
   private connecting: Promise<boolean> = Promise.resolve(false);
@@ -55,6 +56,12 @@ export class Connection {
     this.endpoint = undefined;
     this.leave({ type: 'disconnect' });
     await this.closing;
+  }
+
+  /** After a disconnect: keeps no board's address, and no release that one is owed. */
+  forgetBoards(): void {
+    this.owed.clear();
+    this.lastAddress = undefined;
   }
 
   /** Gives the reason why a board would not obey, or nothing. It sends no command. */
@@ -111,7 +118,11 @@ export class Connection {
         attempt === this.attempt ? this.lose({ type: 'dropped', error }) : void this.close(channel, address),
     });
     this.current = { channel, address };
-    const error = await channel.open();
+    const error = await this.events.together(() => {
+      if (address !== (this.lastAddress ?? address)) this.events.emit('boardChanged');
+      this.lastAddress = address;
+      return channel.open();
+    });
     if (attempt !== this.attempt) return false;
     if (error) {
       this.lose({ type: 'attemptFailed', error });

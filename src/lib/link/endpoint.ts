@@ -21,7 +21,7 @@ export interface WifiEndpoint {
 /** All that is needed to reach one board. */
 export type Endpoint = BleEndpoint | WifiEndpoint;
 
-/** The same for every saved device that points at one physical board. */
+/** Tells boards apart, whichever saved device leads to them. One host may forward ports to several. */
 export function boardAddress(endpoint: Endpoint): string {
   return endpoint.transport === 'ble' ? endpoint.bleId : `${endpoint.host}:${endpoint.port}`;
 }

@@ -7,6 +7,8 @@ export type RestReason = 'disconnected' | 'inactive' | 'boardStopped' | 'crashed
 
 export interface LinkEvents {
   status: (status: ConnectionStatus) => void;
+  /** The last board has had its last word, and whatever follows is from another. */
+  boardChanged: () => void;
   rssi: (rssi: number) => void;
   /** A line has reached the board. Link lines are left out. */
   sent: (line: string, control?: string) => void;

@@ -72,6 +72,12 @@ export class Runner {
     for (const line of this.run.plan.stopLines) void this.link.stop(stopControl(line), line);
   }
 
+  /** Stops, and keeps nothing of the last run. */
+  forget(): void {
+    this.stop();
+    this.run = undefined;
+  }
+
   private async play(run: Run): Promise<void> {
     const { rounds, steps, leadInMs } = run.plan;
     if (leadInMs) await this.waitUntil(performance.now() + leadInMs);
