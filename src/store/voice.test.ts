@@ -94,3 +94,18 @@ test('a partial result is never obeyed, even if no final one follows', async () 
   expect(transport.written).toEqual([]);
   expect(voice.getState().problem).toBe('noSpeech');
 });
+
+test.each([
+  ["don't go", []],
+  ["don't go, stop!", ['S']],
+])('a negation holds back all but a stop: "%s" sends %j', async (heard, sent) => {
+  const { voice, speech, transport } = await startVoice();
+  voice.put({ id: 'b', phrase: 'stop', command: 'S' });
+  await settle();
+  void voice.session.start(ENGLISH);
+  await settle();
+  speech.say(heard);
+  await settle();
+  expect(voice.getState().transcript).toBe(heard);
+  expect(transport.written).toEqual(sent);
+});

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { allStopLines } from '@/lib/run/stopLines';
 import { MAX_PHRASES, phraseSchema } from '@/lib/voice/phrase';
 import { AT_REST, VoiceSession } from '@/lib/voice/voiceSession';
 import type { StoreContext } from './context';
@@ -10,13 +11,14 @@ const schema = v.object({
   onlineAllowed: v.boolean(),
 });
 
-export async function openVoice({ vault, link, services, notices }: StoreContext) {
+export async function openVoice({ vault, link, services, notices, bindings }: StoreContext) {
   const store = await vault.open(
     { name: 'voice', version: 1, schema, defaults: { phrases: [], onlineAllowed: false } },
     AT_REST,
   );
   const session = new VoiceSession(services.speech, {
     phrases: () => store.getState().phrases,
+    stopLines: () => allStopLines(bindings.getState().overrides),
     hasConsent: () => store.getState().onlineAllowed,
     send: (command) => link.command(command),
     show: (changes) => store.setState(changes),

@@ -27,6 +27,11 @@ function motions(overrides: readonly BindingOverride[]): { starters: BoundPart[]
   ];
 }
 
+/** Every line that stops one of the ready-made controls. */
+export function allStopLines(overrides: readonly BindingOverride[]): string[] {
+  return motions(overrides).flatMap(({ stop }) => stop || []);
+}
+
 /** What a sequence sends when it ends early, by the controls' commands as they now stand. */
 export function stopLinesOf(
   { steps, autoStop, stopCommand }: Pick<Sequence, 'steps' | 'autoStop' | 'stopCommand'>,

@@ -71,6 +71,38 @@ test.each([
   expect(winner([phrase], heard, language)).toBeNull();
 });
 
+describe('a negation', () => {
+  test.each([
+    ['en', 'lock the door', 'Don’t lock the door'],
+    ['en', 'lock the door', 'please do not lock the door'],
+    ['de', 'Tür öffnen', 'nicht die Tür öffnen'],
+    ['es', 'abrir la puerta', 'no abrir la puerta'],
+    ['fr', 'ouvrir la porte', 'ne pas ouvrir la porte'],
+    ['it', 'aprire la porta', 'non aprire la porta'],
+    ['pt', 'ligar a luz', 'não ligar a luz'],
+    ['tr', 'ileri', 'ileri değil'],
+    ['ru', 'включать свет', 'не включать свет'],
+    ['ar', 'تقدم', 'لا تقدم'],
+    ['ja', 'ドアを開け', 'ドアを開けないで'],
+    ['ja', 'ドアを開ける', 'ドアを開けるな'],
+    ['ko', '전진', '전진 하지 마'],
+    ['zh', '开灯', '不要开灯'],
+    ['zh', '开灯', '别开灯'],
+  ])('%s: keeps "%s" from firing in "%s"', (language, phrase, heard) => {
+    expect(createMatcher(table([phrase]), language)(heard)).toEqual({ kind: 'noMatch' });
+    expect(winner([phrase, heard], heard, language)).toBe(heard);
+  });
+
+  test.each([
+    ['en', "don't move", "please don't move"],
+    ['en', 'lamp on', 'another notch, lamp on'],
+    ['pt', 'ligar a luz', 'ligar a luz no quarto'],
+    ['it', 'avanti', 'avanti ma i fari spenti'],
+  ])('%s: is not seen around "%s" in "%s"', (language, phrase, heard) => {
+    expect(winner([phrase], heard, language)).toBe(phrase);
+  });
+});
+
 describe('several phrases in one utterance', () => {
   const conflictOf = (phrases, heard) =>
     createMatcher(table(phrases), 'en')(heard).phrases?.map(({ phrase }) => phrase);

@@ -1,4 +1,5 @@
 import type { LanguageCode } from '@/i18n/languages';
+import { NEGATIONS } from './negations';
 import type { VoicePhrase } from './phrase';
 import { createWordReader } from './words';
 
@@ -28,9 +29,28 @@ function keepLongest(finds: Find[]): Find[] {
   return kept.sort((a, b) => a.from - b.from);
 }
 
-/** Reads the phrases once, so that matching takes the same time however many there are. */
-export function createMatcher(phrases: readonly VoicePhrase[], language: LanguageCode) {
+/** A negation that is part of a phrase, as in "don't move", turns nothing round. */
+function isNegated(words: string[], negations: string[][], finds: Find[]): boolean {
+  return negations.some((negation) =>
+    words.some(
+      (_, start) =>
+        negation.every((word, offset) => word === words[start + offset]) &&
+        !finds.some(({ from, to }) => from <= start && start + negation.length <= to),
+    ),
+  );
+}
+
+/**
+ * Reads the phrases once, so that matching takes the same time however many there are. A negated utterance
+ * matches only a phrase that sends one of `stopLines`: "not that way, stop!" has to stop.
+ */
+export function createMatcher(
+  phrases: readonly VoicePhrase[],
+  language: LanguageCode,
+  stopLines: readonly string[] = [],
+) {
   const wordsOf = createWordReader(language);
+  const negations = NEGATIONS[language].split(' ').map(wordsOf);
   const bySpelling = new Map<string, VoicePhrase[]>();
   let longest = 0;
   for (const phrase of phrases) {
@@ -53,7 +73,10 @@ export function createMatcher(phrases: readonly VoicePhrase[], language: Languag
   }
 
   return function match(transcript: string): Match {
-    const finds = keepLongest(findAll(wordsOf(transcript)));
+    const words = wordsOf(transcript);
+    let finds = keepLongest(findAll(words));
+    if (isNegated(words, negations, finds))
+      finds = finds.filter(({ phrase }) => stopLines.includes(phrase.command));
     const heard = [...new Map(finds.map(({ phrase }) => [phrase.command, phrase])).values()];
     if (heard.length > 1) return { kind: 'conflict', phrases: heard };
     return heard[0] ? { kind: 'matched', phrase: heard[0] } : { kind: 'noMatch' };

@@ -47,6 +47,7 @@ interface SpokenLanguage {
 
 interface VoiceSessionHooks {
   phrases(): readonly VoicePhrase[];
+  stopLines(): readonly string[];
   /** Whether the user has agreed that speech may leave the phone. */
   hasConsent(): boolean;
   send(command: string): Promise<Outcome>;
@@ -128,7 +129,7 @@ export class VoiceSession {
 
   private listen(recogniser: Recogniser, spoken: SpokenLanguage): void {
     const phrases = this.hooks.phrases();
-    const match = createMatcher(phrases, spoken.language);
+    const match = createMatcher(phrases, spoken.language, this.hooks.stopLines());
     const hints = phrases.map(({ phrase }) => phrase);
     this.listening = this.speech.listen(recogniser, hints, {
       onStart: () => {
