@@ -58,6 +58,21 @@ it('stays connected through a new name, and reconnects for a new address', async
   expect(link.status.state).toBe('connecting');
 });
 
+it('keeps trying a lost board, which is owed a stop, while its record is edited', async () => {
+  const { connection, devices, link, board, device } = await appWithDevice({ protocol: 'ws' });
+  await settled(connection.connect(device));
+  holdPad(link);
+  await wait(100);
+  board.refuseSocket = () => 'Connection refused';
+  board.dropLink();
+  devices.update(device.id, { name: 'Mower' });
+  devices.setDefault(device.id);
+  await wait(1000);
+  board.refuseSocket = undefined;
+  await wait(2000);
+  expect(board.received).toEqual(['F', 'S']);
+});
+
 it('asks once per device before a token goes out unencrypted', async () => {
   const { connection, devices, link, device } = await appWithDevice({ host: 'home.example' });
   await settled(connection.connect(device));

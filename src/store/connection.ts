@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { endpointOf, type Device } from '@/lib/devices/device';
 import type { ConnectionStatus } from '@/lib/link/connectionState';
+import type { Endpoint } from '@/lib/link/endpoint';
 import type { StoreContext } from './context';
 import type { DeviceStore } from './devices';
 
@@ -20,7 +21,8 @@ export function createConnection({ link }: StoreContext, devices: DeviceStore) {
   link.events.on('status', (status) => store.setState({ status, rssi: undefined }));
   link.events.on('rssi', (rssi) => store.setState({ rssi }));
 
-  async function connect(device: Device): Promise<boolean> {
+  /** Makes this the device in use and hands `reach` the way to it, unless a later choice overtakes it. */
+  async function choose(device: Device, reach: (endpoint: Endpoint) => boolean | Promise<boolean>) {
     const mine = ++request;
     wantedId = device.id;
     const needsToken = device.transport === 'wifi' && device.hasToken;
@@ -28,8 +30,10 @@ export function createConnection({ link }: StoreContext, devices: DeviceStore) {
     const token = needsToken ? await devices.tokens.get(device.id).catch(() => undefined) : undefined;
     if (mine !== request) return false;
     store.setState({ device });
-    return link.connect(endpointOf(device, token));
+    return reach(endpointOf(device, token));
   }
+
+  const connect = (device: Device) => choose(device, (endpoint) => link.connect(endpoint));
 
   function disconnect(): Promise<void> {
     request += 1;
@@ -46,7 +50,8 @@ export function createConnection({ link }: StoreContext, devices: DeviceStore) {
     if (now === was) return;
     if (!now) void disconnect();
     else if (status.state === 'failed') store.setState({ device: now });
-    else void connect(now);
+    // Connecting anew for a mere new name would cost a dropped link its retries.
+    else void choose(now, (endpoint) => link.isAimedAt(endpoint) || link.connect(endpoint));
   });
 
   function retry(): void {

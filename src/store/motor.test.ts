@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { newServo } from '@/lib/controls/servo';
 import { resolveBindings } from '@/lib/wire/bindings';
 import { wait, withFakeTime } from '../../test/support/linkTest';
 import { memoryContext } from '../../test/support/memoryContext';
@@ -49,4 +50,14 @@ test('a stop that arrives before the motor’s own speed leaves it turning, and 
   expect(motor.getState().speed).toBe(120);
   link.setActive(false);
   expect(await sent()).toEqual(['V:0']);
+});
+
+test('undo brings a servo’s limits back, even after its number was added again', async () => {
+  const motor = await openMotor(await memoryContext());
+  const claw = { ...newServo('servo2'), name: 'Claw', limits: { min: 60, max: 120 } };
+  motor.servos.put(claw);
+  const undo = motor.servos.remove('servo2');
+  motor.servos.put(newServo('servo2'));
+  undo();
+  expect(motor.getState().servos).toEqual([newServo('servo1'), claw]);
 });

@@ -52,7 +52,15 @@ export async function openMotor({ vault, link, notices, bindings: bindingStore }
   });
 
   return Object.assign(store, {
-    servos,
+    servos: {
+      ...servos,
+      /** Undo takes the place of a servo that has been given the same number since, to bring the limits back. */
+      remove(id: ServoId): () => void {
+        const removed = store.getState().servos.find((servo) => servo.id === id);
+        servos.remove(id);
+        return () => removed && servos.put(removed);
+      },
+    },
     /** Called for each frame of a drag, so the store hears only of starting and stopping until `settleSpeed`. */
     setSpeed(speed: number, bindings: Bindings<'motor'>): void {
       drive.setSpeed(speed, bindings);

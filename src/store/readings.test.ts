@@ -1,4 +1,5 @@
 import { pairs } from 'd3-array';
+import * as fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { MAX_TILES } from '@/lib/readings/tile';
 import { memoryServices } from '../../test/support/memoryServices';
@@ -80,6 +81,22 @@ describe('readings', () => {
     undo();
     await app.vault.flush();
     expect((await open(phone)).keys()).toHaveLength(MAX_TILES + 1);
+  });
+
+  test('whatever a board prints is read back after a restart', async () => {
+    const text = (pieces, maxLength) =>
+      fc.string({ unit: fc.constantFrom(...pieces), minLength: 1, maxLength, size: 'max' });
+    const name = text([...'aZİΣßΩµǅﬃ㎏𝐀温ｶﾞ가_1 .#°/([])', '\u0301', '\u200e', 'temperature'], 24);
+    const line = fc.tuple(name, text([...'0019.-e', '°C', '999'], 4)).map((pair) => pair.join('='));
+    const readsBack = fc.asyncProperty(fc.array(line, { minLength: 20 }), async (lines) => {
+      const { app, phone, print, state } = await open();
+      await print(...lines);
+      await app.vault.flush();
+      const restarted = await open(phone);
+      expect(restarted.app.notices.getState().latest).toBeUndefined();
+      expect(restarted.state().lastValues).toEqual(state().lastValues);
+    });
+    await fc.assert(readsBack, { numRuns: 100, seed: 1 });
   });
 
   test('undo replaces the tile that the key has made since', async () => {

@@ -40,7 +40,7 @@ export class Connection {
   /** Resolves with whether this attempt connected. Asking twice for one board makes one attempt. */
   connect(endpoint: Endpoint): Promise<boolean> {
     const { state } = this.status;
-    const isSame = JSON.stringify(endpoint) === JSON.stringify(this.endpoint);
+    const isSame = this.isAimedAt(endpoint);
     if (isSame && state === 'connected') return Promise.resolve(true);
     if (isSame && state === 'connecting') return this.connecting;
     return this.events.together(() => {
@@ -49,6 +49,10 @@ export class Connection {
       this.connecting = this.tryOnce(endpoint);
       return this.connecting;
     });
+  }
+
+  isAimedAt(endpoint: Endpoint): boolean {
+    return JSON.stringify(endpoint) === JSON.stringify(this.endpoint);
   }
 
   /** Lets go of everything held, waits for those releases, and closes. */
