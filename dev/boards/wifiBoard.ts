@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo, Socket } from 'node:net';
+import { connect, type AddressInfo, type Socket } from 'node:net';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { sensorLines, Sketch, type SketchOptions } from './sketch';
 
@@ -26,6 +26,8 @@ export class WifiBoard {
   private hasPower = true;
   private unsent: string[] = [];
   private readonly sockets = new Set<Socket>();
+  /** Those on which a command came while the board was off. */
+  private readonly unheard = new WeakSet<Socket>();
   private readonly webSockets = new WebSocketServer({ noServer: true });
   private readonly server = createServer((request, response) => this.serve(request, response));
 
@@ -62,11 +64,18 @@ export class WifiBoard {
   /** Goes silent and closes nothing, as a board without power does. */
   powerOff(): void {
     this.hasPower = false;
+    this.unsent = [];
     for (const client of this.webSockets.clients) client.removeAllListeners('message').pause();
   }
 
-  powerOn(): void {
-    this.dropLink();
+  /** Nothing that was sent while the board was off reaches the sketch. */
+  async powerOn(): Promise<void> {
+    // Connections are accepted in order, so once this one has closed, none from before is still waiting.
+    await new Promise((resolve) =>
+      connect(this.port, LOOPBACK).on('error', resolve).on('close', resolve).end(),
+    );
+    // A client sends its request again when a socket is reset, so those are left to time out.
+    for (const socket of this.sockets) if (!this.unheard.has(socket)) socket.destroy();
     this.hasPower = true;
   }
 
@@ -95,10 +104,11 @@ export class WifiBoard {
   }
 
   private serve(request: IncomingMessage, response: ServerResponse): void {
-    if (!this.notice(request)) return;
     const { pathname, searchParams } = new URL(request.url ?? '/', `http://${LOOPBACK}`);
     const { token, readingIntervalMs } = this.sketch.options;
     const command = searchParams.get('c') ?? '';
+    if (!this.hasPower && command) this.unheard.add(request.socket);
+    if (!this.notice(request)) return;
     const reply = (status: number, lines: string[] = []) =>
       void response.writeHead(status).end(lines.join('\n'));
     if (pathname !== '/cmd') return reply(404);
