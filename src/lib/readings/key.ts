@@ -11,7 +11,8 @@ const KEY = new RegExp(`^(?=.*[${LETTERS}])[\\w${LETTERS}][\\w${LETTERS} .#%°*^
 
 /** One spelling for all the ways to print or type a key. */
 export function normaliseKey(name: string): string {
-  return toAsciiDigits(name).toLowerCase().replace(/\s+/g, ' ').trim();
+  // Lower case can leave marks uncomposed, and such a key would change when it is read back.
+  return toAsciiDigits(name).toLowerCase().normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 export function isKey(key: string): boolean {
