@@ -85,3 +85,16 @@ test('a damaged joint or pose costs no other', async () => {
     poses: [low],
   });
 });
+
+test('a slider starts from where a line from elsewhere left the arm', async () => {
+  const { arm, link, bindings, transport } = await setUp([]);
+  await link.command('A:10, 20,30,40,50,999');
+  await link.command('A:1,2');
+  arm.moveJoint('base', 11);
+  await pass(100);
+  expect(transport.written.at(-1)).toBe('A:11,20,30,40,50,180');
+
+  bindings.set('arm', 'pose', { command: 'arm({a2}|{a1})', range: { min: 500, max: 2500 } });
+  await link.command('arm(500|1500)');
+  expect(arm.currentAngles()).toEqual([90, 0, 30, 40, 50, 180]);
+});

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { glide, type Waypoint } from '@/lib/arm/glide';
 import {
+  anglesAfter,
   anglesSchema,
   armLine,
   CENTRED,
@@ -54,12 +55,19 @@ export async function openArm({ vault, link, notices, bindings, runs: { runner }
   );
   const limited = (angles: Angles) => withinLimits(angles, store.getState().joints);
   const currentAngles = () => limited(position.getState().angles);
+  const binding = () => resolveBindings('arm', bindings.getState().overrides).pose;
+
+  // A run, a panel or the Terminal may move the arm too, and the next touch must start from there.
+  link.events.on('sent', (line, control) => {
+    const angles = control !== CONTROL && anglesAfter(line, binding(), position.getState().angles);
+    if (angles) position.setState({ angles });
+  });
 
   /** The only source of arm lines, so that none can escape the limits. */
   function aimAt(wanted: Angles): string {
     const angles = limited(wanted);
     position.setState({ angles });
-    return armLine(resolveBindings('arm', bindings.getState().overrides).pose, angles);
+    return armLine(binding(), angles);
   }
 
   /** Where the arm stays if the moves that are on their way all fail. */

@@ -28,6 +28,7 @@ export function isShownOn({ flips }: LiveSwitches, { id, state }: SwitchItem): b
 
 export async function openSwitches({ vault, link, notices }: StoreContext) {
   const live: LiveSwitches = { flips: [], confirmedIds: [] };
+  const checkRoom = limitTo(MAX_SWITCHES, 'switches.full', notices);
   const store = await vault.open(
     {
       name: 'switches',
@@ -40,7 +41,7 @@ export async function openSwitches({ vault, link, notices }: StoreContext) {
   const list = listActions(
     () => store.getState().items,
     (items) => store.setState({ items }),
-    limitTo(MAX_SWITCHES, 'switches.full', notices),
+    checkRoom,
   );
 
   // A report says nothing of a command that was written after it, nor of a later connection.
@@ -89,6 +90,7 @@ export async function openSwitches({ vault, link, notices }: StoreContext) {
   }
 
   return Object.assign(store, {
+    checkRoom,
     remove: list.remove,
     reorder: list.reorder,
     /** Without an id, adds a switch. */

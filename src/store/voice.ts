@@ -12,6 +12,7 @@ const schema = v.object({
 });
 
 export async function openVoice({ vault, link, services, notices, bindings }: StoreContext) {
+  const checkRoom = limitTo(MAX_PHRASES, 'voice.phrases.full', notices);
   const store = await vault.open(
     { name: 'voice', version: 1, schema, defaults: { phrases: [], onlineAllowed: false } },
     AT_REST,
@@ -34,11 +35,12 @@ export async function openVoice({ vault, link, services, notices, bindings }: St
   });
 
   return Object.assign(store, {
+    checkRoom,
     session,
     ...listActions(
       () => store.getState().phrases,
       (phrases) => store.setState({ phrases }),
-      limitTo(MAX_PHRASES, 'voice.phrases.full', notices),
+      checkRoom,
     ),
     allowOnline: (onlineAllowed: boolean) => store.setState({ onlineAllowed }),
   });

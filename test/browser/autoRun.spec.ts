@@ -99,7 +99,7 @@ for (const protocol of ['ws', 'http']) {
     await expect(app.chip.filter({ visible: true })).toContainText('reconnecting', { timeout: 30_000 });
     board.dropLink();
     await expectReason(page, /disconnected|could not be sent/);
-    board.powerOn();
+    await board.powerOn();
     await expect(app.button('Run again')).toBeEnabled();
     await expectReceived(board, ['S']);
     await expectRun(page, 'Stopped');

@@ -47,7 +47,7 @@ test('a drop greys the pads, queues nothing, and the stop goes first afterwards'
   await expect(app.button('Forward')).toBeDisabled();
   await finger.lift();
   await (await fingers.down(app.button('Forward'))).lift();
-  board.powerOn();
+  await board.powerOn();
   await app.expectState('connected');
   await app.button('Back').tap();
   await expectReceived(board, ['F', 'S', 'B', 'S']);
@@ -71,7 +71,7 @@ for (const protocol of ['ws', 'http']) {
       await expect.poll(chipAfterASecond, { intervals: [10], timeout: 30_000 }).toContain(state);
     }
     await expect(page.getByRole('alert').filter({ visible: true })).toContainText('Board not reachable');
-    board.powerOn();
+    await board.powerOn();
     await app.button('Try again').click();
     await app.expectState('connected');
     await expectReceived(board, ['F', 'S']);

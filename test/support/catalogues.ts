@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 export const LOCALES_FOLDER = 'src/i18n/locales';
 
 /** One language's files, as the app loads them. */
-export function readCatalogue(language) {
+function readCatalogue(language) {
   const folder = `${LOCALES_FOLDER}/${language}`;
   const entries = readdirSync(folder).map((file) => [
     file.replace('.json', ''),

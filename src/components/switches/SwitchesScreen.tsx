@@ -8,21 +8,20 @@ import { icons } from '@/components/ui/icons';
 import { useApp, useIsConnected } from '@/hooks/useApp';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useT } from '@/hooks/useLocale';
-import { MAX_SWITCHES, type SwitchItem } from '@/lib/switches/switch';
+import type { SwitchItem } from '@/lib/switches/switch';
 import { SwitchList } from './SwitchList';
 import { SwitchSheet } from './SwitchSheet';
 
 export function SwitchesScreen() {
   const t = useT();
   const haptic = useHaptics();
-  const { switches, notices } = useApp();
+  const { switches } = useApp();
   const isConnected = useIsConnected();
   const count = useStore(switches, ({ items }) => items.length);
   const [sheet, setSheet] = useState<{ item?: SwitchItem }>();
 
   function add() {
-    if (count < MAX_SWITCHES) setSheet({});
-    else notices.show({ tone: 'danger', key: 'switches.full', params: { max: MAX_SWITCHES } });
+    if (switches.checkRoom(count)) setSheet({});
   }
 
   function allOff() {

@@ -5,7 +5,7 @@ import { TwoPanes } from '@/components/ui/TwoPanes';
 import { useApp } from '@/hooks/useApp';
 import { useLocale } from '@/hooks/useLocale';
 import { newId } from '@/lib/ids';
-import { MAX_PHRASES, type VoicePhrase } from '@/lib/voice/phrase';
+import type { VoicePhrase } from '@/lib/voice/phrase';
 import { MicCard } from './MicCard';
 import { OnlineConsent } from './OnlineConsent';
 import { PhraseList } from './PhraseList';
@@ -13,7 +13,7 @@ import { PhraseSheet } from './PhraseSheet';
 import { VoiceProblem } from './VoiceProblem';
 
 export function VoiceScreen() {
-  const { voice, notices, services } = useApp();
+  const { voice, services } = useApp();
   const locale = useLocale();
   const [editing, setEditing] = useState<VoicePhrase>();
 
@@ -36,8 +36,7 @@ export function VoiceScreen() {
   }
 
   function add(phrase: string) {
-    if (voice.getState().phrases.length < MAX_PHRASES) edit({ id: newId(), phrase, command: '' });
-    else notices.show({ tone: 'danger', key: 'voice.phrases.full', params: { max: MAX_PHRASES } });
+    if (voice.checkRoom(voice.getState().phrases.length)) edit({ id: newId(), phrase, command: '' });
   }
 
   const microphone = (

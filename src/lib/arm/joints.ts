@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { servoFormSchema } from '../controls/servo';
-import { clamp } from '../numbers';
+import { clamp, rescale } from '../numbers';
 import { integerSchema } from '../text/fields';
 import { ANGLE_RANGE, type BoundPart } from '../wire/bindings';
+import { readTemplate } from '../wire/template';
 
 /** In the order of their angles in a pose and on the wire. */
 export const JOINTS = ['base', 'shoulder', 'elbow', 'wrist', 'roll', 'gripper'] as const;
@@ -41,4 +42,16 @@ export function isSamePosition(a: Angles, b: Angles): boolean {
 
 export function armLine(part: BoundPart, angles: Angles): string {
   return part.line(Object.fromEntries(angles.map((angle, index) => [`a${index + 1}`, angle])));
+}
+
+/** Where `line` puts an arm that stood at `angles`, or nothing if it is no arm line. */
+export function anglesAfter(line: string, { command, range = ANGLE_RANGE }: BoundPart, angles: Angles) {
+  const sent = readTemplate(command, line);
+  if (!sent) return undefined;
+  return angles.map((angle, index) => {
+    const value = sent[`a${index + 1}`];
+    return value === undefined
+      ? angle
+      : Math.round(rescale(clamp(value, range.min, range.max), range, ANGLE_RANGE));
+  });
 }

@@ -5,7 +5,7 @@ import { PROJECTS, type Build } from '@/content/projects';
 /** A lead, with the name of what is at its other end. */
 export type Wire = Lead & { end: string };
 
-export interface WiredModule {
+interface WiredModule {
   part: Part;
   label: string;
   wires: Wire[];

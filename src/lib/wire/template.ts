@@ -18,6 +18,19 @@ export function placeholdersIn(template: string): string[] {
   return Array.from(template.matchAll(PLACEHOLDER), ([, name = '']) => name.toLowerCase());
 }
 
+/** The numbers that `line` holds in the template's places, or nothing if it has another form. */
+export function readTemplate(template: string, line: string): Record<string, number> | undefined {
+  // Splitting puts fixed text at the even places, and the placeholders' names between.
+  const pattern = template
+    .split(PLACEHOLDER)
+    .map((piece, index) => (index % 2 === 0 ? piece.replace(/\W/g, '\\$&') : ' *(-?\\d+) *'));
+  const numbers = new RegExp(`^${pattern.join('')}$`).exec(line)?.slice(1);
+  return (
+    numbers &&
+    Object.fromEntries(placeholdersIn(template).map((name, index) => [name, Number(numbers[index])]))
+  );
+}
+
 /** A command that uses at least one of these placeholders, and no other. */
 export function templateSchema(names: readonly string[]) {
   const allowed = names.map((name) => `{${name}}`).join(' ');
