@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { EarlyEnd } from '@/components/autoRun/EarlyEnd';
 import { IconButton } from '@/components/ui/Button';
@@ -10,6 +10,7 @@ import { SortableList } from '@/components/ui/SortableList';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useApp } from '@/hooks/useApp';
+import { useFirstScreenful } from '@/hooks/useFirstScreenful';
 import { useT } from '@/hooks/useLocale';
 import { MAX_POSES, type Pose } from '@/lib/arm/poses';
 import { radius, space } from '@/theme/theme';
@@ -17,8 +18,6 @@ import { PlaybackSheet } from './PlaybackSheet';
 import { PoseRow } from './PoseRow';
 import { PoseSheet } from './PoseSheet';
 
-/** These are drawn at once, and the rest, which are out of sight, just after. */
-const FIRST_ROWS = 8;
 const REORDER = glyph('arrow.up.arrow.down', 'swap_vert');
 
 export function PoseList() {
@@ -82,11 +81,11 @@ interface PoseRowsProps {
 /** Rows that can be dragged are slower to draw and to tap, so they are plain until the user asks. */
 const PoseRows = memo(function PoseRows({ poses, isReordering, onEdit }: PoseRowsProps) {
   const { arm } = useApp();
-  const showsAll = useDeferredValue(true, false);
+  const drawn = useFirstScreenful(poses);
   const row = (pose: Pose, handle?: ReactNode) => (
     <PoseRow key={pose.id} pose={pose} handle={handle} onEdit={onEdit} />
   );
-  if (!isReordering) return (showsAll ? poses : poses.slice(0, FIRST_ROWS)).map((pose) => row(pose));
+  if (!isReordering) return drawn.map((pose) => row(pose));
   return (
     <SortableList items={poses} nameOf={({ name }) => name} onReorder={arm.poses.reorder} renderItem={row} />
   );

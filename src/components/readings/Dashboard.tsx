@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { ScrollRefContext } from '@/components/ui/scrollRef';
 import { Column, Row } from '@/components/ui/Stack';
 import { useApp } from '@/hooks/useApp';
+import { useFirstScreenful } from '@/hooks/useFirstScreenful';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useMeasuredSize, useWindowShape } from '@/hooks/useLayout';
 import { useT } from '@/hooks/useLocale';
@@ -27,6 +28,7 @@ export function Dashboard() {
   const scrollRef = use(ScrollRefContext);
   const haptic = useHaptics();
   const shown = useShownTiles();
+  const drawn = useFirstScreenful(shown);
   const [chosenId, setChosenId] = useState<string>();
 
   const withValues = shown.flatMap(({ latest, ...data }) => (latest ? { ...data, latest } : []));
@@ -54,7 +56,7 @@ export function Dashboard() {
         onLayout={onLayout}
         style={{ margin: -space.gap / 2 }}
       >
-        {shown.map((data) => (
+        {drawn.map((data) => (
           // Rounded down, or the last of three cells may not fit its row.
           <View
             key={data.tile.id}

@@ -6,6 +6,7 @@ import { icons } from '@/components/ui/icons';
 import { Section } from '@/components/ui/Section';
 import { SortableList } from '@/components/ui/SortableList';
 import { useApp } from '@/hooks/useApp';
+import { useFirstScreenful } from '@/hooks/useFirstScreenful';
 import { useWindowShape } from '@/hooks/useLayout';
 import { useT } from '@/hooks/useLocale';
 import type { SwitchItem } from '@/lib/switches/switch';
@@ -19,6 +20,7 @@ export function SwitchList({ onEdit }: { onEdit(item: SwitchItem): void }) {
   const { isWide } = useWindowShape();
   const { switches } = useApp();
   const items = useStore(switches, (state) => state.items);
+  const drawn = useFirstScreenful(items);
   const [isEditing, setEditing] = useState(false);
 
   const summary = t('switches.summary', {
@@ -45,7 +47,7 @@ export function SwitchList({ onEdit }: { onEdit(item: SwitchItem): void }) {
         />
       ) : (
         <View style={styles.grid}>
-          {items.map((item) => (
+          {drawn.map((item) => (
             <SwitchRow key={item.id} item={item} style={isWide ? styles.half : styles.whole} />
           ))}
         </View>

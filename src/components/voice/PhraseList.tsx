@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useApp } from '@/hooks/useApp';
+import { useFirstScreenful } from '@/hooks/useFirstScreenful';
 import { useT } from '@/hooks/useLocale';
 import type { VoicePhrase } from '@/lib/voice/phrase';
 import { space } from '@/theme/theme';
@@ -25,6 +26,7 @@ export function PhraseList({ onAdd, onEdit }: PhraseListProps) {
   const t = useT();
   const { voice, notices } = useApp();
   const phrases = useStore(voice, (state) => state.phrases);
+  const drawn = useFirstScreenful(phrases);
   const add = { icon: icons.add, label: t('voice.phrases.add'), onPress: onAdd };
   const remove = ({ id, phrase }: VoicePhrase) => notices.showDeleted(phrase, voice.remove(id));
 
@@ -42,7 +44,7 @@ export function PhraseList({ onAdd, onEdit }: PhraseListProps) {
   return (
     <Section title={t('voice.phrases.title')} action={<Button {...add} />}>
       <ListCard>
-        {phrases.map((item) => (
+        {drawn.map((item) => (
           <Row key={item.id} gap="xs">
             <Touchable
               testID="phrase"
