@@ -11,6 +11,8 @@ const NOT_PRINTABLE = /[^\x20-\x7e]/u;
 
 /** Undoes what keyboards and web pages do to ASCII: curled quotes, long dashes, wide letters. */
 function straighten(typed: string): string {
+  // Thousands of stored commands pass through here at start-up.
+  if (!NOT_PRINTABLE.test(typed)) return typed.trim();
   return toAsciiDigits(typed)
     .replace(/[‘’‚]/g, "'")
     .replace(/[“”„]/g, '"')
