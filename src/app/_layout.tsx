@@ -1,5 +1,6 @@
 import { LocaleProvider, Stack } from 'expo-router';
 import { Toaster } from '@/components/shell/Toaster';
+import { DoubleTapShield } from '@/components/ui/DoubleTapShield';
 import { useLocale } from '@/hooks/useLocale';
 import { useColors } from '@/hooks/useTheme';
 
@@ -18,6 +19,7 @@ export default function RootLayout() {
           fullScreenGestureEnabled: false,
         }}
       />
+      <DoubleTapShield />
       <Toaster />
     </LocaleProvider>
   );

@@ -244,3 +244,24 @@ test('the offer to save a board waits for a sheet that was opened while it conne
   await app.button('Close').click();
   await expect(page.getByText('Keep this board?')).toBeVisible();
 });
+
+test('a learner with a Wi-Fi board mends a wrong token and goes on to the control', async ({
+  app,
+  page,
+  board,
+}) => {
+  board.sketch.options.token = TEST_TOKEN;
+  await app.open('/project?id=car');
+  await page.getByRole('radio', { name: 'ESP8266' }).click();
+  await app.button('Open control').click();
+  await expect(app.field('Host')).toBeVisible();
+  await fillWifiForm({ app, page }, { Name: 'Rover', ...addressOf(board), 'Access token': 'mistyped' });
+  await app.button('Save').click();
+  await expect(page.getByRole('alert')).toContainText('Access refused');
+  await app.button('Edit Rover').click();
+  await app.sheet.getByLabel('Access token').fill(TEST_TOKEN);
+  await app.sheet.getByRole('button', { name: 'Save' }).click();
+  await app.button('Open control').click();
+  await app.button('Forward').tap();
+  await expectReceived(board, ['F', 'S']);
+});

@@ -67,3 +67,25 @@ test('a run shows on Home, and Stop on any screen ends it', async ({ app, page, 
   await expect(page.getByTestId('running-banner')).toHaveCount(0);
   expect(board.received.at(-1)).toBe('S');
 });
+
+for (const [pointer, doubleTap] of Object.entries({
+  mouse: (page, { x, y }) => page.mouse.dblclick(x, y),
+  finger: (page, { x, y }) => page.touchscreen.tap(x, y).then(() => page.touchscreen.tap(x + 4, y + 4)),
+})) {
+  test(`a ${pointer}’s double tap on Save does not reach All off beneath it`, async ({
+    app,
+    page,
+    board,
+  }) => {
+    await page.clock.install();
+    await app.openConnected('/switches', board);
+    await app.button('Add switch').click();
+    for (const [name, text] of Object.entries({ Label: 'Lamp', 'On command': '1', 'Off command': '0' }))
+      await app.field(name).fill(text);
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await doubleTap(page, await pointIn(app.button('Save')));
+    await page.clock.resume();
+    await page.getByRole('switch', { name: 'Lamp' }).click();
+    await expectReceived(board, ['1']);
+  });
+}

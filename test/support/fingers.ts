@@ -38,6 +38,7 @@ export async function createFingers(page) {
 
 export async function pointIn(locator, { x = 0.5, y = 0.5 } = {}) {
   await locator.scrollIntoViewIfNeeded();
+  await locator.page().getByTestId('double-tap-shield').waitFor({ state: 'detached' });
   const box = await locator.boundingBox();
   return { x: box.x + box.width * x, y: box.y + box.height * y };
 }

@@ -8,7 +8,8 @@ import { icons } from '@/components/ui/icons';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
-import { useApp } from '@/hooks/useApp';
+import { BOARDS } from '@/content/boards';
+import { useApp, useIsConnected } from '@/hooks/useApp';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useT } from '@/hooks/useLocale';
 import { READY_CONTROLS } from '@/lib/controls/readyControls';
@@ -25,11 +26,13 @@ export function DevicesScreen({ next }: { next?: string }) {
   const t = useT();
   const haptic = useHaptics();
   const navigation = useNavigation();
-  const { connection, devices, scan } = useApp();
-  // Someone with only Wi-Fi boards is spared the Bluetooth permission prompt.
+  const { connection, devices, learn, scan } = useApp();
+  const isConnected = useIsConnected();
+  // Someone who has only Wi-Fi boards, or is building one from Learn, is spared the Bluetooth permission prompt.
   const [startsOnWifi] = useState(() => {
     const { items } = devices.getState();
-    return items.length > 0 && items.every(({ transport }) => transport === 'wifi');
+    if (items.length === 0) return !BOARDS[learn.getState().board].bleName;
+    return items.every(({ transport }) => transport === 'wifi');
   });
   const [tab, setTab] = useState<Device['transport']>(startsOnWifi ? 'wifi' : 'ble');
   const [unsaved, setUnsaved] = useState<Device>();
@@ -64,7 +67,11 @@ export function DevicesScreen({ next }: { next?: string }) {
     <Screen
       title={t('devices.title')}
       status={<ConnectionChip />}
-      footer={next ? <Button label={t('devices.continueWithout')} onPress={moveOn} /> : undefined}
+      footer={
+        next ? (
+          <Button label={t(isConnected ? 'learn.openControl' : 'devices.continueWithout')} onPress={moveOn} />
+        ) : undefined
+      }
     >
       <ConnectionProblem />
       <SavedDevices onConnect={(device) => void connect(device)} />

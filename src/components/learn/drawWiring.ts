@@ -93,6 +93,8 @@ function drawRails(drawing: Drawing, groundY: number): void {
   drawing.labels.push({ x: X.board - INSET, y: groundY, text: 'GND', anchor: 'end' });
   for (const rail of ['ground', 'supply'] as const) {
     const ys = drawing.dots.filter(({ x }) => x === X[rail]).map(({ y }) => y);
+    // A rail with one wire on it joins nothing.
+    if (new Set(ys).size === 1) drawing.dots = drawing.dots.filter(({ x }) => x !== X[rail]);
     if (ys.length < 2) continue;
     drawing.wires.push({ path: `M${X[rail]} ${ys[0]}V${ys.at(-1)}`, color: WIRE_COLORS[rail] });
   }

@@ -34,7 +34,7 @@ export function Presentation({
     <SchemeContext value={scheme}>
       <LocaleContext value={locale}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <Direction direction={locale.direction} style={{ flex: 1, backgroundColor }}>
+        <Direction direction={locale.direction} style={{ flex: 1, overflow: 'hidden', backgroundColor }}>
           {children}
         </Direction>
       </LocaleContext>

@@ -1,27 +1,35 @@
-import { createContext, use, useId, useLayoutEffect, useState, type PropsWithChildren } from 'react';
-import { Modal } from 'react-native';
+import { use, useId, useLayoutEffect, useRef, useState, type PropsWithChildren } from 'react';
+import { Modal, type GestureResponderEvent } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
 import { useApp } from '@/hooks/useApp';
-
-/** The overlays that want to open above the app, or above another overlay, in the order of their asking. */
-const createQueue = () => createStore<{ ids: string[] }>(() => ({ ids: [] }));
-const QueueContext = createContext(createQueue());
+import { DoubleTapShield } from './DoubleTapShield';
+import { createOverlayLayer, OverlayLayerContext, type OverlayLayer } from './overlayLayer';
 
 /** A modal window. iOS refuses one beside another, and never tries again, so each waits for its turn. */
 export function Overlay({ label, onClose, children }: PropsWithChildren<{ label: string; onClose(): void }>) {
   const id = useId();
   const { lifecycle } = useApp().services;
-  const siblings = use(QueueContext);
-  const [above] = useState(createQueue);
+  const siblings = use(OverlayLayerContext);
+  const [above] = useState(createOverlayLayer);
+  const lastTap = useRef<OverlayLayer['closingTap']>(undefined);
   const hasTurn = useStore(siblings, ({ ids }) => ids[0] === id);
   const isCovered = useStore(above, ({ ids }) => ids.length > 0);
 
   useLayoutEffect(() => lifecycle.lendFocus(), [lifecycle]);
   useLayoutEffect(() => {
     siblings.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => siblings.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+    return () =>
+      siblings.setState(({ ids }) => ({
+        ids: ids.filter((other) => other !== id),
+        closingTap: lastTap.current,
+      }));
   }, [siblings, id]);
+
+  function noteTap({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
+    lastTap.current = { pageX, pageY };
+    return false;
+  }
 
   if (!hasTurn) return null;
   return (
@@ -35,8 +43,11 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<{ label:
       onRequestClose={onClose}
     >
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        <QueueContext value={above}>{children}</QueueContext>
+      <GestureHandlerRootView onStartShouldSetResponderCapture={noteTap}>
+        <OverlayLayerContext value={above}>
+          {children}
+          <DoubleTapShield />
+        </OverlayLayerContext>
       </GestureHandlerRootView>
     </Modal>
   );
