@@ -4,7 +4,8 @@ import type { Link } from '@/lib/link/link';
 import { Runner, type Run, type RunEnd, type RunPlan } from '@/lib/run/runner';
 import type { Notices } from './notices';
 
-const SHOW_INTERVAL_MS = 50;
+/** A touch on Stop waits for any drawing that is under way, so quick steps are not all drawn. */
+const SHOW_INTERVAL_MS = 120;
 /** The other ends are the user's own doing, or the link announces them. */
 const ANNOUNCED_ENDS: readonly RunEnd[] = ['replaced', 'disconnected', 'inactive'];
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { GestureButton } from '@/components/controls/GestureButton';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/Button';
 import { Card, IconSquare } from '@/components/ui/Card';
 import { icons } from '@/components/ui/icons';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useApp, useIsConnected } from '@/hooks/useApp';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useT } from '@/hooks/useLocale';
@@ -38,8 +38,9 @@ export function PoseRow({ pose, handle, onEdit }: PoseRowProps) {
 
   return (
     <Card testID="pose" selected={isPlaying} style={styles.card}>
-      <Touchable
-        aria-label={t('arm.playNamed', { name })}
+      <GestureButton
+        actsOn="lift"
+        label={t('arm.playNamed', { name })}
         disabled={!isConnected}
         onPress={play}
         style={styles.play}
@@ -59,7 +60,7 @@ export function PoseRow({ pose, handle, onEdit }: PoseRowProps) {
             </Text>
           )}
         </Column>
-      </Touchable>
+      </GestureButton>
       <IconButton icon={icons.edit} label={t('common.editNamed', { name })} onPress={() => onEdit(pose)} />
       {handle}
     </Card>

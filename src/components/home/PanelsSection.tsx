@@ -6,15 +6,19 @@ import { icons } from '@/components/ui/icons';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Section } from '@/components/ui/Section';
 import { useApp } from '@/hooks/useApp';
+import { useFirstScreenful } from '@/hooks/useFirstScreenful';
 import { useT } from '@/hooks/useLocale';
+
+const ROWS_IN_VIEW = 3;
 
 export function PanelsSection() {
   const t = useT();
   const panels = useStore(useApp().panels, ({ items }) => items);
+  const drawn = useFirstScreenful(panels, ROWS_IN_VIEW);
   return (
     <Section title={t('panels.title')}>
       <ListCard>
-        {panels.map(({ id, name, widgets }) => (
+        {drawn.map(({ id, name, widgets }) => (
           <PanelLink key={id} id={id} name={name} count={widgets.length} />
         ))}
         <LinkRow
