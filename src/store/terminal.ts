@@ -5,7 +5,8 @@ import type { StoreContext } from './context';
 
 /** Keeps a log full of escaped control bytes under Android's 2 MB limit for one stored value. */
 const MAX_LOGGED_LENGTH = 512;
-const SHOW_INTERVAL_MS = 80;
+/** A touch waits for any drawing that is under way, so a busy log is drawn only a few times a second. */
+const SHOW_INTERVAL_MS = 160;
 
 export async function openTerminal({ vault, link }: StoreContext) {
   const store = await vault.open(

@@ -1,5 +1,6 @@
+import { wifiDevice } from '../support/appDriver';
 import { pointIn } from '../support/fingers';
-import { sequence } from '../support/runData';
+import { numberedPoses, sequence } from '../support/runData';
 import { expect, expectReceived, test } from './fixtures';
 
 test('Splash shows until the app is ready, and leads to Home', async ({ app, page }) => {
@@ -89,3 +90,13 @@ for (const [pointer, doubleTap] of Object.entries({
     await expectReceived(board, ['1']);
   });
 }
+
+test('poses can still be edited while the link has failed', async ({ app, page, board }) => {
+  board.sketch.options.token = 'unknown to the app';
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.open('/arm', { devices: { items: [wifiDevice(board)] }, arm: { poses: numberedPoses(1) } });
+  await app.expectState('failed');
+  await page.getByRole('tab', { name: 'Poses' }).click();
+  await app.button('Edit Pose 1').click();
+  await expect(app.field('Name')).toHaveValue('Pose 1');
+});

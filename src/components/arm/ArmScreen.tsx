@@ -1,6 +1,7 @@
 import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { ReadyControlScreen } from '@/components/controls/ReadyControlScreen';
 import { ScrollRefContext } from '@/components/ui/scrollRef';
 import { Segmented } from '@/components/ui/Segmented';
@@ -22,7 +23,11 @@ const STAGE_MIN_HEIGHT = 156;
 /** The drawing and Stop stay in view while the joints and poses scroll. A tablet shows both lists. */
 export function ArmScreen() {
   const t = useT();
-  const { runner } = useApp().runs;
+  const {
+    connection,
+    runs: { runner },
+  } = useApp();
+  const hasFailed = useStore(connection, ({ status }) => status.state === 'failed');
   const { isWide, isShort } = useWindowShape();
   const [tab, setTab] = useState<(typeof TABS)[number]>('joints');
   const [isSaving, setSaving] = useState(false);
@@ -35,10 +40,13 @@ export function ArmScreen() {
   return (
     <ReadyControlScreen control="arm" fixed onOpenCommands={() => runner.stop('arm')}>
       <Column gap="gap" fill style={isSideways && styles.sideways}>
-        <Column gap="gap" style={{ flex: isSideways ? 0.85 : 0.45, minHeight: STAGE_MIN_HEIGHT }}>
-          <ArmStage />
-          {isSideways && actions}
-        </Column>
+        {/* On a phone held upright, the reason for a failure takes the drawing's room. */}
+        {(isWide || !hasFailed) && (
+          <Column gap="gap" style={{ flex: isSideways ? 0.85 : 0.45, minHeight: STAGE_MIN_HEIGHT }}>
+            <ArmStage />
+            {isSideways && actions}
+          </Column>
+        )}
         <Column gap="gap" fill>
           {!showsBoth && (
             <Segmented

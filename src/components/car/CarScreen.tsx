@@ -47,7 +47,7 @@ export function CarScreen() {
     </Direction>
   );
   const forOneThumb = (
-    <Column gap="md" fill>
+    <Column gap="md" fill style={styles.tall}>
       <SpeedCard />
       <Direction direction="ltr" style={styles.cross}>
         {pad('forward', styles.nose)}
@@ -63,7 +63,9 @@ export function CarScreen() {
 
   return (
     <ReadyControlScreen control="car" fixed>
-      {isLandscape ? forTwoThumbs : forOneThumb}
+      <Column fill align="center" justify="center">
+        {isLandscape ? forTwoThumbs : forOneThumb}
+      </Column>
     </ReadyControlScreen>
   );
 }
@@ -71,7 +73,8 @@ export function CarScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   cross: { flex: 1, gap: space.gap },
-  wide: { flex: 1, flexDirection: 'row', gap: space.md },
+  wide: { flex: 1, flexDirection: 'row', gap: space.md, width: '100%', maxWidth: 920, maxHeight: 440 },
+  tall: { width: '100%', maxWidth: 560, maxHeight: 820 },
   throttle: { flex: 1 },
   helm: { flex: 2.2 },
   nose: { borderTopLeftRadius: OUTER_RADIUS, borderTopRightRadius: OUTER_RADIUS },

@@ -13,8 +13,13 @@ import { useT } from '@/hooks/useLocale';
 import { themedStyles } from '@/hooks/useTheme';
 import { radius, space } from '@/theme/theme';
 
+interface ControlScreenProps extends Omit<ScreenProps, 'status'> {
+  /** Nothing on it works without a board, so a failure may lie over it and leave its layout alone. */
+  onlySends?: boolean;
+}
+
 /** A screen that sends: it shows the connection, the last line sent, and why the link failed. */
-export function ControlScreen({ children, ...screen }: PropsWithChildren<Omit<ScreenProps, 'status'>>) {
+export function ControlScreen({ onlySends, children, ...screen }: PropsWithChildren<ControlScreenProps>) {
   const styles = useStyles();
   const status = (
     <Row align="stretch">
@@ -26,8 +31,7 @@ export function ControlScreen({ children, ...screen }: PropsWithChildren<Omit<Sc
   );
   return (
     <Screen {...screen} status={status}>
-      {screen.fixed ? (
-        // Laid over the greyed controls, so that they keep their size and place.
+      {onlySends ? (
         <View style={styles.overlay}>
           <ConnectionProblem />
         </View>

@@ -40,6 +40,7 @@ export function ReadyControlScreen({
   return (
     <ControlScreen
       {...screen}
+      onlySends={THUMB_CONTROLS.includes(control)}
       title={t(`${control}.title`)}
       actions={
         <>

@@ -58,6 +58,11 @@ export function DevicesScreen({ next }: { next?: string }) {
     else setUnsaved(device);
   }
 
+  function showTab(chosen: Device['transport']) {
+    if (chosen === 'wifi') scan.stop();
+    setTab(chosen);
+  }
+
   function closeOffer() {
     setUnsaved(undefined);
     moveOn();
@@ -80,7 +85,7 @@ export function DevicesScreen({ next }: { next?: string }) {
           tabs
           label={t('devices.addBoard')}
           value={tab}
-          onChange={setTab}
+          onChange={showTab}
           options={[
             { value: 'ble', label: t('devices.bluetooth'), icon: icons.bluetooth },
             { value: 'wifi', label: t('devices.wifi'), icon: icons.wifi },

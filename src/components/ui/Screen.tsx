@@ -104,7 +104,7 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   lane: { width: '100%', alignSelf: 'center', paddingHorizontal: space.md },
-  topBar: { minHeight: size.topBar },
+  topBar: { minHeight: size.topBar, paddingVertical: space.xs },
   back: { marginStart: -space.gap },
   statusInBar: { width: '50%', maxWidth: 400 },
   statusBelow: { paddingBottom: space.sm },
